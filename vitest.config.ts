@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{src,scripts,test}/**/*.test.ts'],
+    exclude: ['test/phone/**'],
+    setupFiles: ['test/support/configurePropertyTests.ts'],
+    testTimeout: 60_000,
+  },
+});
