@@ -1,0 +1,13 @@
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createPhonePlatform } from './src/platform/phone/phonePlatform';
+
+const platform = createPhonePlatform();
+
+function PhoneApp() {
+  return createElement(App, { platform });
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);
