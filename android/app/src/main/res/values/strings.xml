@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">XmlEditor</string>
+    <string name="app_name">XML Editor</string>
 </resources>
