@@ -43,6 +43,8 @@ export default defineConfig(
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
+      // Code units and typed-array columns are plain numbers that enums give names to.
+      '@typescript-eslint/no-unsafe-enum-comparison': 'off',
     },
   },
   {

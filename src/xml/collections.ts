@@ -1,0 +1,13 @@
+/** Returns the value for `key`, first storing the result of `createValue` if there is none. */
+export function getOrInsert<Key, Value>(
+  map: Map<Key, Value>,
+  key: Key,
+  createValue: () => NoInfer<Value>,
+): Value {
+  let value = map.get(key);
+  if (value === undefined) {
+    value = createValue();
+    map.set(key, value);
+  }
+  return value;
+}

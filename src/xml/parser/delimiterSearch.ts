@@ -1,0 +1,34 @@
+/**
+ * Finds the next occurrence of a delimiter with the native `indexOf`, and caches it: one search
+ * then answers for all the text up to it. The offsets asked for must never decrease.
+ */
+class DelimiterSearch {
+  private nextOffset = -1;
+
+  constructor(
+    private readonly text: string,
+    private readonly delimiter: string,
+  ) {}
+
+  /** The first occurrence at or after `offset`, or the length of the text. */
+  findNext(offset: number): number {
+    if (this.nextOffset < offset) {
+      const index = this.text.indexOf(this.delimiter, offset);
+      this.nextOffset = index < 0 ? this.text.length : index;
+    }
+    return this.nextOffset;
+  }
+}
+
+/** The searches over one input. */
+export class Delimiters {
+  readonly lessThan: DelimiterSearch;
+  readonly ampersand: DelimiterSearch;
+  readonly cdataEnd: DelimiterSearch;
+
+  constructor(text: string) {
+    this.lessThan = new DelimiterSearch(text, '<');
+    this.ampersand = new DelimiterSearch(text, '&');
+    this.cdataEnd = new DelimiterSearch(text, ']]>');
+  }
+}
