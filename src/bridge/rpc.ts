@@ -55,8 +55,12 @@ export function createRpcEndpoint<RemoteFunctions>(
   let messageListener: ((message: string) => void) | null = null;
   const rpc = createBirpc<UntypedFunctions, object>(localFunctions, {
     post: postMessage,
-    on: listener => (messageListener = listener),
-    off: () => (messageListener = null),
+    on: listener => {
+      messageListener = listener;
+    },
+    off: () => {
+      messageListener = null;
+    },
     // JSON.stringify turns an Error, which birpc puts in `e`, into an empty object.
     serialize: (message: { e?: unknown }) =>
       JSON.stringify(message.e instanceof Error ? { ...message, e: String(message.e) } : message),

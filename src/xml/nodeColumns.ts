@@ -15,6 +15,8 @@ export enum AttributeFlag {
   Defaulted = 2,
   /** Declared with a type other than CDATA, so its spaces are collapsed. */
   Tokenized = 4,
+  /** Declared with the type ID. */
+  Id = 8,
 }
 
 export const DOCUMENT_NODE = 0;

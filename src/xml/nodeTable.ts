@@ -259,6 +259,11 @@ export class NodeTable {
     return (this.attributes.flags[attribute] & AttributeFlag.NamespaceDeclaration) !== 0;
   }
 
+  /** True when the DTD declares the attribute with the type ID. */
+  isIdAttribute(attribute: number): boolean {
+    return (this.attributes.flags[attribute] & AttributeFlag.Id) !== 0;
+  }
+
   /** True when the DTD supplied the attribute. */
   isAttributeDefaulted(attribute: number): boolean {
     return (this.attributes.flags[attribute] & AttributeFlag.Defaulted) !== 0;

@@ -1,4 +1,5 @@
 import { findNameEnd, isNameCode } from '../characters';
+import { AttributeFlag } from '../nodeColumns';
 import type { AttributeList } from './dtd';
 import type { ParserContext } from './parserContext';
 import type { Scanner } from './scanner';
@@ -23,8 +24,9 @@ function skipAlternatives(scanner: Scanner, skipAlternative: () => void): void {
   scanner.expectToken(')', CODE);
 }
 
-/** Production [54], other than CDATA. */
-function skipTokenizedType(scanner: Scanner): void {
+/** Production [54]. Returns AttributeFlag bits. */
+function readAttributeType(scanner: Scanner): number {
+  if (scanner.skipToken('CDATA')) return 0;
   const keyword = TOKENIZED_TYPES.find(type => scanner.isAtToken(type));
   if (keyword !== undefined) {
     scanner.offset += keyword.length;
@@ -37,6 +39,7 @@ function skipTokenizedType(scanner: Scanner): void {
   } else {
     throw scanner.createExpectedError(CODE, 'an attribute type such as CDATA');
   }
+  return AttributeFlag.Tokenized | (keyword === 'ID' ? AttributeFlag.Id : 0);
 }
 
 /** Production [60]. Returns the undecoded default value, if there is one. */
@@ -58,7 +61,7 @@ export function parseAttributeListDeclaration(context: ParserContext, isApplied:
   const { scanner, dtd } = context;
   const elementName = scanner.readName(CODE);
   const list: AttributeList = dtd.attributeLists.get(elementName) ?? {
-    isTokenizedByName: new Map(),
+    typeFlags: new Map(),
     defaults: [],
   };
   dtd.attributeLists.set(elementName, list);
@@ -66,13 +69,12 @@ export function parseAttributeListDeclaration(context: ParserContext, isApplied:
   while (scanner.skipWhitespace() && !scanner.isAtToken('>')) {
     const name = scanner.readName(CODE);
     scanner.expectWhitespace(CODE);
-    const isTokenized = !scanner.skipToken('CDATA');
-    if (isTokenized) skipTokenizedType(scanner);
+    const flags = readAttributeType(scanner);
     scanner.expectWhitespace(CODE);
     const value = readDefaultValue(context);
     // The first declaration of an attribute is binding.
-    if (!isApplied || list.isTokenizedByName.has(name)) continue;
-    list.isTokenizedByName.set(name, isTokenized);
+    if (!isApplied || list.typeFlags.has(name)) continue;
+    list.typeFlags.set(name, flags);
     if (value !== null) list.defaults.push({ name, value });
   }
 }

@@ -57,7 +57,7 @@ export class AttributeParser {
     }
     for (let attribute = this.firstAttribute; attribute < attributes.count; attribute++) {
       const { text } = this.tagSymbols[attribute - this.firstAttribute];
-      if (list.isTokenizedByName.get(text)) attributes.flags[attribute] |= AttributeFlag.Tokenized;
+      attributes.flags[attribute] |= list.typeFlags.get(text) ?? 0;
     }
   }
 

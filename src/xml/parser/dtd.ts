@@ -14,7 +14,8 @@ export interface AttributeDefault {
 
 /** What the ATTLIST declarations say about one element type. */
 export interface AttributeList {
-  readonly isTokenizedByName: Map<string, boolean>;
+  /** The AttributeFlag bits that each attribute's type implies. */
+  readonly typeFlags: Map<string, number>;
   readonly defaults: AttributeDefault[];
 }
 
