@@ -107,20 +107,19 @@ export function isXmlCharacter(codePoint: number): boolean {
 }
 
 // The `u` flag would pair the surrogates itself, but makes the scan several times slower.
-const BASIC_CHARACTER_RUN = /[\t\n\r -\ud7ff\ue000-\ufffd]*/y;
+// eslint-disable-next-line no-control-regex -- control characters are what it searches for
+const ILLEGAL_OR_SURROGATE = /[\0-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]/g;
 
 /** The offset of the first character that XML 1.0 forbids, or -1. */
 export function findIllegalCharacter(text: string): number {
-  let offset = 0;
-  while (true) {
-    BASIC_CHARACTER_RUN.lastIndex = offset;
-    BASIC_CHARACTER_RUN.test(text);
-    offset = BASIC_CHARACTER_RUN.lastIndex;
-    const codePoint = text.codePointAt(offset);
-    if (codePoint === undefined) return -1;
-    if (codePoint < 0x10000) return offset;
-    offset += 2;
+  ILLEGAL_OR_SURROGATE.lastIndex = 0;
+  while (ILLEGAL_OR_SURROGATE.test(text)) {
+    const offset = ILLEGAL_OR_SURROGATE.lastIndex - 1;
+    const isSurrogatePair = (text.codePointAt(offset) ?? 0) > 0xffff;
+    if (!isSurrogatePair) return offset;
+    ILLEGAL_OR_SURROGATE.lastIndex++;
   }
+  return -1;
 }
 
 /** The whole character at `offset`, which may be a surrogate pair. Empty at the end of `text`. */

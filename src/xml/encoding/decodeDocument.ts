@@ -87,18 +87,27 @@ function decodeText(bytes: Uint8Array, encoding: string): string {
   }
 }
 
-/** The line endings that `source` uses, commonest first. `text` is `source` normalized. */
-function findLineEndings(source: string, text: string): LineEnding[] {
+interface NormalizedText {
+  readonly text: string;
+  /** The line endings of the source, commonest first. */
+  readonly lineEndings: LineEnding[];
+}
+
+function normalizeSource(source: string): NormalizedText {
+  if (!source.includes('\r')) return { text: source, lineEndings: ['\n'] };
+  const text = normalizeLineEndings(source);
   const crlfCount = source.length - text.length;
+  const lfCount = countOccurrences(source, '\n') - crlfCount;
   const counts: [LineEnding, number][] = [
     ['\r\n', crlfCount],
-    ['\n', countOccurrences(source, '\n') - crlfCount],
+    ['\n', lfCount],
     ['\r', countOccurrences(source, '\r') - crlfCount],
   ];
-  return counts
+  const lineEndings = counts
     .filter(([, count]) => count > 0)
     .sort(([, left], [, right]) => right - left)
     .map(([lineEnding]) => lineEnding);
+  return { text, lineEndings };
 }
 
 /**
@@ -110,10 +119,7 @@ export function decodeDocument(bytes: Uint8Array, forcedEncoding?: string): Deco
   const encoding = forcedEncoding ?? detectEncoding(bytes);
   const hasByteOrderMark = getBOMEncoding(bytes) === encoding;
   const markLength = hasByteOrderMark ? getCodec(encoding).encode('\ufeff').length : 0;
-  const source = decodeText(bytes.subarray(markLength), encoding);
-  const hasCarriageReturn = source.includes('\r');
-  const text = hasCarriageReturn ? normalizeLineEndings(source) : source;
-  const lineEndings: LineEnding[] = hasCarriageReturn ? findLineEndings(source, text) : ['\n'];
+  const { text, lineEndings } = normalizeSource(decodeText(bytes.subarray(markLength), encoding));
   const declaredLabel = findDeclaredEncoding(text)?.label ?? null;
   return {
     text,

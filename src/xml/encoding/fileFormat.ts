@@ -1,4 +1,4 @@
-import type { TextRange } from '../textChange';
+import type { TextChange, TextRange } from '../textChange';
 import { doesLabelMatch, isUtf16, resolveEncoding } from './labels';
 
 export type LineEnding = '\n' | '\r\n' | '\r';
@@ -49,7 +49,8 @@ export function getSaveFormat(text: string, openedFormat: FileFormat): FileForma
 }
 
 export function normalizeLineEndings(text: string): string {
-  return text.replace(/\r\n?/g, '\n');
+  // Patterns without operators take a faster path in the engine than /\r\n?/ does.
+  return text.replace(/\r\n/g, '\n').replace(/\r/g, '\n');
 }
 
 export function countOccurrences(text: string, substring: string): number {
@@ -62,4 +63,13 @@ export function countOccurrences(text: string, substring: string): number {
     count++;
   }
   return count;
+}
+
+/** Sets the label in the declaration of `text`, adding the label or the declaration if missing. */
+export function declareEncoding(text: string, label: string): TextChange {
+  const declared = findDeclaredEncoding(text);
+  if (declared) return { from: declared.start, to: declared.end, insert: label };
+  const offset = /^\s*<\?xml\s+version\s*=\s*["'][^"']*["']/.exec(text)?.[0].length;
+  if (offset !== undefined) return { from: offset, to: offset, insert: ` encoding="${label}"` };
+  return { from: 0, to: 0, insert: `<?xml version="1.0" encoding="${label}"?>\n` };
 }

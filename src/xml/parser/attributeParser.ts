@@ -26,15 +26,18 @@ export class AttributeParser {
     private readonly namespaces: NamespaceResolver,
   ) {}
 
-  /** Reads the attributes after the name of `element`, and any whitespace after them. */
-  parseAttributes(element: number): void {
+  /** Reads the attributes after the name of `element`, and returns the code unit after them. */
+  parseAttributes(element: number, elementSymbol: NameSymbol): number {
     const { scanner, table } = this.context;
     this.firstAttribute = table.attributes.count;
     this.needsNamespaces = false;
+    let symbol = elementSymbol;
     while (true) {
       const previousEnd = scanner.offset;
-      if (!isNameStartCode(scanner.peekCodeAfterWhitespace())) return;
-      const symbol = this.symbols.internName(scanner.text, scanner.offset);
+      const code = scanner.peekCodeAfterWhitespace();
+      if (!isNameStartCode(code)) return code;
+      const predictions = (symbol.nextAttributes ??= []);
+      symbol = this.symbols.internPredictedName(scanner.text, scanner.offset, predictions);
       if (scanner.offset === previousEnd) throw createMissingSpaceError(scanner, symbol.text);
       if (symbol.lastOwnerElement === element)
         throw createDuplicateAttributeError(scanner, symbol.text);

@@ -24,6 +24,7 @@ export class ContentParser {
   private readonly namespaces: NamespaceResolver;
   private readonly attributes: AttributeParser;
   private readonly openSymbols: NameSymbol[] = [];
+  private predictedElements: NameSymbol[] = [];
   /** For each entity being read, the element that holds its reference. */
   private readonly entityParents: number[] = [];
 
@@ -62,17 +63,19 @@ export class ContentParser {
   private parseStartTag(): void {
     const { scanner, builder, attributes } = this;
     const start = scanner.offset;
-    const symbol = this.symbols.internName(scanner.text, start + 1);
+    const symbol = this.symbols.internPredictedName(
+      scanner.text,
+      start + 1,
+      this.predictedElements,
+    );
+    this.predictedElements = symbol.nextElements ??= [];
     const nameEnd = start + 1 + symbol.text.length;
     const element = builder.nextNode;
     scanner.offset = nameEnd;
     if (this.openSymbols.length === MAX_NESTING_DEPTH) throw createNestingError(scanner, start);
-    attributes.parseAttributes(element);
-    const isEmpty = scanner.peekCode() !== CharCode.GreaterThan;
-    if (
-      isEmpty &&
-      (scanner.peekCode() !== CharCode.Slash || scanner.peekCode(1) !== CharCode.GreaterThan)
-    ) {
+    const code = attributes.parseAttributes(element, symbol);
+    const isEmpty = code === CharCode.Slash;
+    if ((isEmpty ? scanner.peekCode(1) : code) !== CharCode.GreaterThan) {
       throw createTagEndError(scanner, start);
     }
     scanner.offset += isEmpty ? 2 : 1;

@@ -23,6 +23,8 @@ export interface ParseResult {
   readonly table: NodeTable;
   /** The error that stopped the parser. */
   readonly fatalError: XmlDiagnostic | null;
+  /** Whether the parser stopped inside the replacement text of an entity. */
+  readonly isErrorInEntity: boolean;
   /** Warnings, namespace errors and the fatal error, in document order. */
   readonly diagnostics: readonly XmlDiagnostic[];
   /** The innermost element that the fatal error left open, or the document node. */
@@ -110,5 +112,6 @@ export function parseXml(text: string): ParseResult {
   const diagnostics = [...scanner.recoverableErrors.values(), ...scanner.warnings.values()];
   if (fatalError) diagnostics.push(fatalError);
   diagnostics.sort((left, right) => left.start - right.start);
-  return { table, fatalError, diagnostics, openElement: builder.openElement };
+  const isErrorInEntity = scanner.entityDepth > 0;
+  return { table, fatalError, isErrorInEntity, diagnostics, openElement: builder.openElement };
 }

@@ -1,4 +1,5 @@
 import {
+  CharCode,
   describeCharacter,
   findNameEnd,
   getCharacterAt,
@@ -67,12 +68,16 @@ export class Scanner {
 
   /** Skips whitespace and returns the code unit after it, reading each code unit only once. */
   peekCodeAfterWhitespace(): number {
-    let code = this.peekCode();
-    while (isWhitespaceCode(code)) {
-      this.offset++;
-      code = this.peekCode();
+    const { text } = this;
+    for (let { offset } = this; offset < text.length; offset++) {
+      const code = text.charCodeAt(offset);
+      if (code > CharCode.Space || !isWhitespaceCode(code)) {
+        this.offset = offset;
+        return code;
+      }
     }
-    return code;
+    this.offset = text.length;
+    return END_OF_INPUT;
   }
 
   isAtEnd(): boolean {

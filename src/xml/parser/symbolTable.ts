@@ -30,6 +30,9 @@ export class NameSymbol {
   attributeList: AttributeList | undefined = undefined;
   /** Whether a namespace error has been reported for this name. */
   isReported = false;
+  /** The names that have followed this one, as the next start tag and as the next attribute. */
+  nextElements: NameSymbol[] | undefined = undefined;
+  nextAttributes: NameSymbol[] | undefined = undefined;
 
   constructor(
     readonly text: string,
@@ -53,11 +56,34 @@ export class NameSymbol {
 const FNV_OFFSET_BASIS = 0x811c9dc5 | 0;
 const FNV_PRIME = 0x01000193;
 const INITIAL_SLOT_COUNT = 128;
+const MAX_PREDICTIONS = 6;
 
 /** An open-addressing hash table, in which a name is looked up straight from the source text. */
 export class SymbolTable {
   private slots = new Array<NameSymbol | undefined>(INITIAL_SLOT_COUNT).fill(undefined);
   private symbolCount = 0;
+
+  /**
+   * Like `internName`, but first tries `predictions`, and adds to them. Documents repeat their
+   * sequences of names, and one native comparison costs half as much as hashing a name.
+   */
+  internPredictedName(source: string, start: number, predictions: NameSymbol[]): NameSymbol {
+    for (let index = 0; index < predictions.length; index++) {
+      const symbol = predictions[index];
+      const end = start + symbol.text.length;
+      if (
+        end < source.length &&
+        !isNameCode(source.charCodeAt(end)) &&
+        symbol.isAtOffset(source, start)
+      ) {
+        return symbol;
+      }
+    }
+    const symbol = this.internName(source, start);
+    if (predictions.length === MAX_PREDICTIONS) predictions.length = 0;
+    predictions.push(symbol);
+    return symbol;
+  }
 
   /** Returns the symbol for the run of name characters at `start`. */
   internName(source: string, start: number): NameSymbol {

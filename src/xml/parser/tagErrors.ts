@@ -10,6 +10,7 @@ import {
 } from '../characters';
 import { MAX_NESTING_DEPTH } from '../limits';
 import { DOCUMENT_NODE } from '../nodeTable';
+import { formatNumber } from '../quantities';
 import type { ParserContext } from './parserContext';
 import { CURLY_QUOTES, type Scanner } from './scanner';
 
@@ -23,6 +24,14 @@ export function createBareLessThanError(scanner: Scanner): Error {
     ? `A name cannot start with ${describeCharacter(scanner.text[offset + 1])}. Write a plain "<" as &lt;.`
     : '"<" must start a tag. Write a plain "<" as &lt;.';
   return scanner.createError('bare-less-than', message, offset, offset + 1);
+}
+
+/** Detects `a="1 b="2"`, in which the opening quote of the next value ended the one before. */
+function findRunOnValueError(scanner: Scanner): Error | null {
+  const { text, offset } = scanner;
+  if (!/\s[^\s=]+=["']$/.test(text.slice(Math.max(0, offset - 200), offset))) return null;
+  const openingQuote = text.lastIndexOf(text[offset - 1], offset - 2);
+  return scanner.createUnclosedError('unclosed-quote', 'quote', openingQuote, 1);
 }
 
 /** The scanner is where the tag at `tagStart` should have ended. */
@@ -40,13 +49,19 @@ export function createTagEndError(scanner: Scanner, tagStart: number): Error {
   }
   const character = getCharacterAt(text, offset);
   const message = `The tag ${tag} cannot have ${describeCharacter(character)} here.`;
-  return scanner.createError('invalid-tag', message, offset, offset + character.length);
+  return (
+    findRunOnValueError(scanner) ??
+    scanner.createError('invalid-tag', message, offset, offset + character.length)
+  );
 }
 
 export function createMissingSpaceError(scanner: Scanner, name: string): Error {
   const message = `A space is missing before the attribute "${name}".`;
   const { offset } = scanner;
-  return scanner.createError('missing-attribute-space', message, offset, offset + name.length);
+  return (
+    findRunOnValueError(scanner) ??
+    scanner.createError('missing-attribute-space', message, offset, offset + name.length)
+  );
 }
 
 export function createDuplicateAttributeError(scanner: Scanner, name: string): Error {
@@ -96,7 +111,7 @@ export function createUnterminatedValueError(scanner: Scanner, lessThan: number)
 }
 
 export function createNestingError(scanner: Scanner, tagStart: number): Error {
-  const limit = MAX_NESTING_DEPTH.toLocaleString('en-US');
+  const limit = formatNumber(MAX_NESTING_DEPTH);
   const message = `Elements are nested deeper than the limit of ${limit} levels.`;
   return scanner.createError('nesting-limit', message, tagStart, scanner.offset);
 }

@@ -1,0 +1,141 @@
+import { findWhitespaceStart } from '../characters';
+import { XML_NAMESPACE } from '../names';
+import { DOCUMENT_NODE, NO_ATTRIBUTE, NO_NODE, NodeKind, type NodeTable } from '../nodeTable';
+import type { TextChange } from '../textChange';
+import { findTextContainers } from './textContainers';
+
+/** The number of spaces for each level, or no whitespace at all. */
+export type Layout = number | 'minified';
+
+export type FormatResult =
+  | { readonly status: 'changed'; readonly change: TextChange }
+  | { readonly status: 'unchanged' }
+  | { readonly status: 'tooLong'; readonly addedLength: number };
+
+/** Rewrites the whitespace before markup, and merges the changes into one replacement. */
+class WhitespaceWriter {
+  private readonly lineBreaksByDepth: string[] = [];
+  private from = -1;
+  private to = 0;
+  private insert = '';
+  private addedLength = 0;
+
+  constructor(
+    private readonly text: string,
+    private readonly layout: Layout,
+    private readonly maxLength: number,
+  ) {}
+
+  /** Replaces the whitespace from `start` to `end` with a line break for `depth`. */
+  writeLineBreak(start: number, end: number, depth: number, keepsBlankLine: boolean): void {
+    if (this.layout === 'minified') {
+      if (start < end) this.replaceRange(start, end, '');
+      return;
+    }
+    const lineBreak = (this.lineBreaksByDepth[depth] ??= `\n${' '.repeat(depth * this.layout)}`);
+    const current = this.text.slice(start, end);
+    if (current === lineBreak) return;
+    const hasBlankLine = keepsBlankLine && current.includes('\n', current.indexOf('\n') + 1);
+    const whitespace = hasBlankLine ? `\n${lineBreak}` : lineBreak;
+    if (current !== whitespace) this.replaceRange(start, end, whitespace);
+  }
+
+  replaceRange(start: number, end: number, whitespace: string): void {
+    if (this.from < 0) this.from = this.to = start;
+    // Past the limit only the length is needed: deep nesting can ask for gigabytes of spaces.
+    if (this.insert.length <= this.maxLength)
+      this.insert += this.text.slice(this.to, start) + whitespace;
+    this.addedLength += whitespace.length - (end - start);
+    this.to = end;
+  }
+
+  getResult(): FormatResult {
+    const { from, to, insert, addedLength } = this;
+    if (from < 0) return { status: 'unchanged' };
+    if (this.text.length + addedLength > this.maxLength) return { status: 'tooLong', addedLength };
+    return { status: 'changed', change: { from, to, insert } };
+  }
+}
+
+/** Whether `element` has child elements, and only whitespace, comments and PIs around them. */
+function hasElementOnlyContent(table: NodeTable, element: number): boolean {
+  let hasElement = false;
+  const end = table.getSubtreeEnd(element);
+  for (let child = element + 1; child < end; child = table.getSubtreeEnd(child)) {
+    const kind = table.getKind(child);
+    if (kind === NodeKind.Text || kind === NodeKind.Cdata || table.isFromEntity(child))
+      return false;
+    hasElement ||= kind === NodeKind.Element;
+  }
+  return hasElement;
+}
+
+function preservesSpace(table: NodeTable, element: number): boolean {
+  const attribute = table.findAttribute(element, 'space', XML_NAMESPACE);
+  return attribute !== NO_ATTRIBUTE && table.getAttributeValue(attribute) === 'preserve';
+}
+
+function formatRootContent(table: NodeTable, writer: WhitespaceWriter): void {
+  const isTextContainer = findTextContainers(table);
+  const openElements: number[] = [];
+  let node = table.rootElement;
+  do {
+    const isFormatted =
+      hasElementOnlyContent(table, node) &&
+      isTextContainer[table.getNameId(node)] === 0 &&
+      !preservesSpace(table, node);
+    let previousEnd = table.getEnd(node);
+    if (isFormatted) {
+      openElements.push(node);
+      previousEnd = table.getStart(++node);
+    } else {
+      node = table.getSubtreeEnd(node);
+    }
+
+    // Write the break before each end tag that comes next, and then before the next child.
+    while (openElements.length > 0) {
+      const parent = openElements[openElements.length - 1];
+      const subtreeEnd = table.getSubtreeEnd(parent);
+      const hasWhitespace = node < subtreeEnd && table.getKind(node) === NodeKind.Whitespace;
+      const markupStart = hasWhitespace ? table.getEnd(node++) : previousEnd;
+      if (node < subtreeEnd) {
+        writer.writeLineBreak(previousEnd, markupStart, openElements.length, !isFormatted);
+        break;
+      }
+      openElements.pop();
+      writer.writeLineBreak(previousEnd, markupStart, openElements.length, false);
+      previousEnd = table.getEnd(parent);
+    }
+  } while (openElements.length > 0);
+}
+
+function getTopLevelStarts(table: NodeTable): number[] {
+  const starts = table.doctypeRange ? [table.doctypeRange.start] : [];
+  for (
+    let node = table.getFirstChild(DOCUMENT_NODE);
+    node !== NO_NODE;
+    node = table.getNextSibling(node)
+  ) {
+    starts.push(table.getStart(node));
+  }
+  return starts.sort((left, right) => left - right);
+}
+
+/**
+ * Formats or minifies a document that has no fatal error. Only whitespace in element-only content
+ * and between top-level markup changes.
+ */
+export function formatXml(
+  table: NodeTable,
+  layout: Layout,
+  maxLength: number = Infinity,
+): FormatResult {
+  const writer = new WhitespaceWriter(table.text, layout, Math.max(maxLength, table.text.length));
+  for (const start of getTopLevelStarts(table)) {
+    const whitespaceStart = findWhitespaceStart(table.text, start);
+    if (whitespaceStart > 0) writer.writeLineBreak(whitespaceStart, start, 0, true);
+    else if (start > 0) writer.replaceRange(0, start, '');
+    if (start === table.getStart(table.rootElement)) formatRootContent(table, writer);
+  }
+  return writer.getResult();
+}
