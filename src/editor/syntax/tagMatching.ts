@@ -1,0 +1,45 @@
+import { isTagMode } from '../../xml/tokenizer/tokenizer';
+import type { SyntaxIndex } from './syntaxIndex';
+import { closesElement, opensElement, type Token } from './tokens';
+
+/** The tags that satisfy `isOutward` and whose partner does not come before them in `tags`. */
+function* filterUnpaired(
+  tags: Iterable<Token>,
+  isOutward: (tag: Token) => boolean,
+  tagName?: string,
+): Generator<Token, undefined> {
+  const depthsByName = new Map<string, number>();
+  for (const tag of tags) {
+    if (tagName !== undefined && tag.tagName !== tagName) continue;
+    const depth = depthsByName.get(tag.tagName) ?? 0;
+    if (isOutward(tag) && depth === 0) yield tag;
+    else depthsByName.set(tag.tagName, depth + (isOutward(tag) ? -1 : 1));
+  }
+}
+
+/** The start tag of the innermost element that is open at `offset`, optionally of one name. */
+export function findOpenTag(index: SyntaxIndex, offset: number, tagName?: string): Token | null {
+  const openTags = filterUnpaired(index.iterateTagsBefore(offset), opensElement, tagName);
+  return openTags.next().value ?? null;
+}
+
+/** The other end of the element that `tag` opens or closes. */
+export function findPartnerTag(index: SyntaxIndex, tag: Token): Token | null {
+  if (closesElement(tag)) return findOpenTag(index, tag.start, tag.tagName);
+  const closingTags = filterUnpaired(index.iterateTagsAfter(tag.end), closesElement, tag.tagName);
+  return closingTags.next().value ?? null;
+}
+
+/** The tag between whose angle brackets `offset` lies. */
+export function findTagAround(index: SyntaxIndex, offset: number): Token | null {
+  if (!isTagMode(index.getStateAt(offset).mode)) return null;
+  const [nearestTag] = index.iterateTagsBefore(offset);
+  return nearestTag;
+}
+
+/** True if the closing tags after `startTag` suffice only for its ancestors of the same name. */
+export function isEndTagMissing(index: SyntaxIndex, { end, tagName }: Token): boolean {
+  const openTags = [...filterUnpaired(index.iterateTagsBefore(end), opensElement, tagName)];
+  const closingTags = filterUnpaired(index.iterateTagsAfter(end), closesElement, tagName);
+  return openTags.some(() => closingTags.next().done);
+}
