@@ -1,0 +1,207 @@
+import { WorkLimitError } from '../automaton/workBudget';
+import type { NamespaceLookup } from '../names';
+import type { Pattern } from '../pattern/pattern';
+import { Decimal } from './decimal';
+import { INCOMPARABLE } from './primitive';
+import type { Bound, BoundFacet, SimpleType } from './simpleType';
+import { STRING_SPACE } from './textual';
+import {
+  createBoundFault,
+  createCountFault,
+  createEnumerationFault,
+  createLexicalFault,
+  createPatternFault,
+  createPatternLimitFault,
+  type ValueFault,
+} from './valueFault';
+import { normalizeWhitespace, splitList } from './whitespace';
+
+/** NUL cannot occur in XML, so it separates the parts of a key safely. */
+const KEY_SEPARATOR = '\0';
+
+/** Checks `rawText`, whose whitespace is not yet normalized. Null when it is valid. */
+export function findValueFault(
+  type: SimpleType,
+  rawText: string,
+  lookupNamespace: NamespaceLookup,
+): ValueFault | null {
+  if (type.memberTypes) return findUnionFault(type, type.memberTypes, rawText, lookupNamespace);
+  const text = normalizeWhitespace(rawText, type.facets.whiteSpace);
+  if (type.itemType) return findListFault(type, type.itemType, text, lookupNamespace);
+  return findAtomicFault(type, text, lookupNamespace);
+}
+
+/** A string that is equal for equal values of any two types. `rawText` must be valid. */
+export function getValueKey(
+  type: SimpleType,
+  rawText: string,
+  lookupNamespace: NamespaceLookup,
+): string {
+  const { itemType, builtIn, facets } = selectMemberType(type, rawText, lookupNamespace);
+  if (itemType) {
+    const itemKeys = splitList(rawText).map(item => getValueKey(itemType, item, lookupNamespace));
+    return itemKeys.join(KEY_SEPARATOR);
+  }
+  const text = normalizeWhitespace(rawText, facets.whiteSpace);
+  if (builtIn.valueSpace === STRING_SPACE) return text;
+  const value = builtIn.valueSpace.parseValue(text, lookupNamespace);
+  if (value === null) return text;
+  return `${KEY_SEPARATOR}${builtIn.primitiveName} ${builtIn.valueSpace.getKey(value)}`;
+}
+
+/** For a union, the first member that accepts `rawText`. Otherwise `type`. */
+export function selectMemberType(
+  type: SimpleType,
+  rawText: string,
+  lookupNamespace: NamespaceLookup,
+): SimpleType {
+  if (!type.memberTypes) return type;
+  const member = type.memberTypes.find(each => !findValueFault(each, rawText, lookupNamespace));
+  return member ? selectMemberType(member, rawText, lookupNamespace) : type;
+}
+
+/** True when no text can be invalid, so that a value need not even be read. */
+export function acceptsAnyText({ builtIn, itemType, memberTypes, facets }: SimpleType): boolean {
+  return (
+    builtIn.valueSpace === STRING_SPACE &&
+    !(builtIn.matchesForm ?? itemType ?? memberTypes ?? facets.enumeration) &&
+    (facets.length ?? facets.minLength ?? facets.maxLength) === null &&
+    facets.patterns.length === 0
+  );
+}
+
+function findAtomicFault(
+  type: SimpleType,
+  text: string,
+  lookupNamespace: NamespaceLookup,
+): ValueFault | null {
+  const { valueSpace, matchesForm } = type.builtIn;
+  const { enumeration, length, minLength, maxLength } = type.facets;
+  const value = valueSpace.parseValue(text, lookupNamespace);
+  if (value === null || matchesForm?.(text) === false) {
+    return enumeration ? createEnumerationFault(type, text) : createLexicalFault(type, text);
+  }
+  const limitsLength = (length ?? minLength ?? maxLength) !== null;
+  const measuredLength = limitsLength ? (valueSpace.measureLength?.(value) ?? null) : null;
+  return (
+    findEnumerationFault(type, text, lookupNamespace) ??
+    (measuredLength === null ? null : findLengthFault(type, measuredLength, text)) ??
+    findRangeFault(type, value, text) ??
+    (value instanceof Decimal ? findDigitFault(type, value, text) : null) ??
+    findPatternFault(type, text)
+  );
+}
+
+function findListFault(
+  type: SimpleType,
+  itemType: SimpleType,
+  text: string,
+  lookupNamespace: NamespaceLookup,
+): ValueFault | null {
+  const items = splitList(text);
+  for (const item of items) {
+    const fault = findValueFault(itemType, item, lookupNamespace);
+    if (fault) return fault;
+  }
+  return (
+    findEnumerationFault(type, text, lookupNamespace) ??
+    findLengthFault(type, items.length, text) ??
+    findPatternFault(type, text)
+  );
+}
+
+function findUnionFault(
+  type: SimpleType,
+  memberTypes: readonly SimpleType[],
+  rawText: string,
+  lookupNamespace: NamespaceLookup,
+): ValueFault | null {
+  let facetFault: ValueFault | null = null;
+  for (const member of memberTypes) {
+    const fault = findValueFault(member, rawText, lookupNamespace);
+    if (!fault) return findUnionFacetFault(type, member, rawText, lookupNamespace);
+    // A member whose form the text has explains the refusal better than a list of all members.
+    if (fault.code !== 'invalid-value' && fault.code !== 'value-not-in-enumeration') {
+      facetFault ??= fault;
+    }
+  }
+  return facetFault ?? createEnumerationFault(type, rawText.trim());
+}
+
+function findUnionFacetFault(
+  type: SimpleType,
+  member: SimpleType,
+  rawText: string,
+  lookupNamespace: NamespaceLookup,
+): ValueFault | null {
+  if (!type.facets.enumeration && type.facets.patterns.length === 0) return null;
+  const { whiteSpace } = selectMemberType(member, rawText, lookupNamespace).facets;
+  const text = normalizeWhitespace(rawText, whiteSpace);
+  return findEnumerationFault(type, text, lookupNamespace) ?? findPatternFault(type, text);
+}
+
+function findEnumerationFault(
+  type: SimpleType,
+  text: string,
+  lookupNamespace: NamespaceLookup,
+): ValueFault | null {
+  const { enumeration } = type.facets;
+  if (!enumeration || enumeration.has(getValueKey(type, text, lookupNamespace))) return null;
+  return createEnumerationFault(type, text);
+}
+
+function findPatternFault(type: SimpleType, text: string): ValueFault | null {
+  for (const patterns of type.facets.patterns) {
+    try {
+      if (!matchesAnyPattern(patterns, text)) return createPatternFault(patterns, text);
+    } catch (error) {
+      if (error instanceof WorkLimitError) return createPatternLimitFault(patterns);
+      throw error;
+    }
+  }
+  return null;
+}
+
+function matchesAnyPattern(patterns: readonly Pattern[], text: string): boolean {
+  return patterns.some(pattern => pattern.matches(text));
+}
+
+function findLengthFault(type: SimpleType, count: number, text: string): ValueFault | null {
+  const { length, minLength, maxLength } = type.facets;
+  if (count !== (length ?? count)) return createCountFault(type, 'length', count, text);
+  if (count < (minLength ?? count)) return createCountFault(type, 'minLength', count, text);
+  if (count > (maxLength ?? count)) return createCountFault(type, 'maxLength', count, text);
+  return null;
+}
+
+function findDigitFault(type: SimpleType, value: Decimal, text: string): ValueFault | null {
+  const { totalDigits, fractionDigits } = type.facets;
+  const fractionCount = value.fractionDigits.length;
+  const totalCount = value.integerDigits.length + fractionCount;
+  if (fractionDigits !== null && fractionCount > fractionDigits) {
+    return createCountFault(type, 'fractionDigits', fractionCount, text);
+  }
+  if (totalDigits !== null && totalCount > totalDigits) {
+    return createCountFault(type, 'totalDigits', totalCount, text);
+  }
+  return null;
+}
+
+function findRangeFault(type: SimpleType, value: unknown, text: string): ValueFault | null {
+  const facet = findViolatedBound(type, value);
+  return facet && createBoundFault(facet, type.facets[facet]?.text ?? '', text);
+}
+
+/** Each test is negated, so that an incomparable value (NaN) violates the bound. */
+function findViolatedBound(type: SimpleType, value: unknown): BoundFacet | null {
+  const { minInclusive, minExclusive, maxInclusive, maxExclusive } = type.facets;
+  if (minInclusive && !(compareToBound(type, value, minInclusive) >= 0)) return 'minInclusive';
+  if (minExclusive && !(compareToBound(type, value, minExclusive) > 0)) return 'minExclusive';
+  if (maxInclusive && !(compareToBound(type, value, maxInclusive) <= 0)) return 'maxInclusive';
+  if (maxExclusive && !(compareToBound(type, value, maxExclusive) < 0)) return 'maxExclusive';
+  return null;
+}
+
+export function compareToBound(type: SimpleType, value: unknown, bound: Bound): number {
+  return type.builtIn.valueSpace.compareValues?.(value, bound.value) ?? INCOMPARABLE;
+}
