@@ -1,7 +1,7 @@
 import type { NodeTable } from '../nodeTable';
 import { compileXPath } from './expressions/compiler';
 import { ROOT_CONTEXT } from './expressions/expression';
-import { formatNumber } from './expressions/numbers';
+import { convertNumberToString } from './expressions/numbers';
 import { parseXPath } from './syntax/parseXPath';
 import { getXPathDocument } from './xpathDocument';
 
@@ -29,5 +29,7 @@ export function convertResultToString(table: NodeTable, result: XPathResult): st
   if (result.type === 'node-set') {
     return result.nodes.length === 0 ? '' : getXPathDocument(table).getStringValue(result.nodes[0]);
   }
-  return typeof result.value === 'number' ? formatNumber(result.value) : String(result.value);
+  return typeof result.value === 'number'
+    ? convertNumberToString(result.value)
+    : String(result.value);
 }

@@ -2,7 +2,7 @@ import type { NodeSet } from '../nodeSet';
 import type { XPathDocument } from '../xpathDocument';
 import { cacheEvaluator, type Evaluator } from './dependency';
 import type { Expression, NodeSetExpression } from './expression';
-import { formatNumber, parseNumber } from './numbers';
+import { convertNumberToString, parseNumber } from './numbers';
 
 /**
  * Converts operands between types (XPath 1.0 sections 4.2 to 4.4). Each evaluator that it returns
@@ -68,7 +68,7 @@ export class Converter {
       case 'string':
         return operand.evaluate;
       case 'number':
-        return context => formatNumber(operand.evaluate(context));
+        return context => convertNumberToString(operand.evaluate(context));
       case 'boolean':
         return context => String(operand.evaluate(context));
       case 'node-set':

@@ -6,7 +6,7 @@ export function parseNumber(text: string): number {
 }
 
 /** XPath 1.0 section 4.2: the fewest digits that identify `value`, and never an exponent. */
-export function formatNumber(value: number): string {
+export function convertNumberToString(value: number): string {
   const text = String(value);
   const exponentIndex = text.indexOf('e');
   if (exponentIndex < 0) return text;
