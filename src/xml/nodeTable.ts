@@ -30,6 +30,8 @@ export class NodeTable {
   readonly names: XmlName[] = [];
   rootElement = NO_NODE;
   doctypeRange: TextRange | null = null;
+  /** The DTD's NDATA entities, which xs:ENTITY values name. */
+  readonly unparsedEntityNames = new Set<string>();
 
   // Written by the parser. Other code uses the methods.
   readonly nodes: NodeColumns;

@@ -30,3 +30,16 @@ export function applyTextChanges(text: string, changes: readonly TextChange[]): 
   parts.push(text.slice(offset));
   return parts.join('');
 }
+
+const MAX_SEPARATE_CHANGES = 100;
+
+/** CodeMirror takes seconds over thousands of small changes, and little time over one large one. */
+export function mergeManyChanges(
+  text: string,
+  changes: readonly TextChange[],
+): readonly TextChange[] {
+  if (changes.length <= MAX_SEPARATE_CHANGES) return changes;
+  const { from } = changes[0];
+  const { to } = changes[changes.length - 1];
+  return [{ from, to, insert: applyTextChanges(text.slice(0, to), changes).slice(from) }];
+}

@@ -1,9 +1,8 @@
 import type { ChangeDesc, Text } from '@codemirror/state';
-import { formatCharacterReference } from '../escape';
 import { MAX_DOCUMENT_BYTES } from '../limits';
 import { applyTextChanges } from '../textChange';
 import { getCodec } from './codecs';
-import { encodeExactly, findUnencodableCharacters } from './encodeDocument';
+import { encodeExactly, referenceUnencodableCharacters } from './encodeDocument';
 import {
   countOccurrences,
   DECLARATION_SEARCH_LENGTH,
@@ -16,17 +15,9 @@ function measureFragment(text: string, { encoding, lineEnding }: FileFormat): nu
   const { encode } = getCodec(encoding);
   const carriageReturnCount = lineEnding === '\r\n' ? countOccurrences(text, '\n') : 0;
   const bytes =
-    encodeExactly(text, encoding) ?? encode(replaceUnencodableCharacters(text, encoding));
+    encodeExactly(text, encoding) ??
+    encode(applyTextChanges(text, referenceUnencodableCharacters(text, encoding)));
   return bytes.length + carriageReturnCount * encode('\r').length;
-}
-
-function replaceUnencodableCharacters(text: string, encoding: string): string {
-  const changes = findUnencodableCharacters(text, encoding).map(({ start, end }) => ({
-    from: start,
-    to: end,
-    insert: formatCharacterReference(text.slice(start, end)),
-  }));
-  return applyTextChanges(text, changes);
 }
 
 export function getTextSaveFormat(text: Text, openedFormat: FileFormat): FileFormat {

@@ -1,5 +1,6 @@
 import { getOrInsert } from '../collections';
-import type { TextRange } from '../textChange';
+import { formatCharacterReference } from '../escape';
+import type { TextChange } from '../textChange';
 import { getCodec } from './codecs';
 import { type FileFormat, getSaveFormat } from './fileFormat';
 import { isUnicode } from './labels';
@@ -23,17 +24,22 @@ export function encodeDocument(text: string, openedFormat: FileFormat): Uint8Arr
   return encodeExactly(hasByteOrderMark ? `\ufeff${source}` : source, encoding);
 }
 
-/** The range of each character of `text` that `encoding` lacks. */
-export function findUnencodableCharacters(text: string, encoding: string): TextRange[] {
+/** Replaces each character of `text` that `encoding` lacks with a character reference. */
+export function referenceUnencodableCharacters(text: string, encoding: string): TextChange[] {
   const isEncodableByCharacter = new Map<string, boolean>();
-  const ranges: TextRange[] = [];
+  const changes: TextChange[] = [];
   for (const { 0: character, index } of text.matchAll(/[^\t\n -~]/gu)) {
     const isEncodable = getOrInsert(
       isEncodableByCharacter,
       character,
       () => encodeExactly(character, encoding) !== null,
     );
-    if (!isEncodable) ranges.push({ start: index, end: index + character.length });
+    if (isEncodable) continue;
+    changes.push({
+      from: index,
+      to: index + character.length,
+      insert: formatCharacterReference(character),
+    });
   }
-  return ranges;
+  return changes;
 }

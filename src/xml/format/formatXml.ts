@@ -1,8 +1,7 @@
 import { findWhitespaceStart } from '../characters';
-import { XML_NAMESPACE } from '../names';
-import { DOCUMENT_NODE, NO_ATTRIBUTE, NO_NODE, NodeKind, type NodeTable } from '../nodeTable';
+import { DOCUMENT_NODE, NO_NODE, NodeKind, type NodeTable } from '../nodeTable';
 import type { TextChange } from '../textChange';
-import { findTextContainers } from './textContainers';
+import { findTextContainers, preservesSpace } from './textContainers';
 
 /** The number of spaces for each level, or no whitespace at all. */
 export type Layout = number | 'minified';
@@ -68,11 +67,6 @@ function hasElementOnlyContent(table: NodeTable, element: number): boolean {
     hasElement ||= kind === NodeKind.Element;
   }
   return hasElement;
-}
-
-function preservesSpace(table: NodeTable, element: number): boolean {
-  const attribute = table.findAttribute(element, 'space', XML_NAMESPACE);
-  return attribute !== NO_ATTRIBUTE && table.getAttributeValue(attribute) === 'preserve';
 }
 
 function formatRootContent(table: NodeTable, writer: WhitespaceWriter): void {

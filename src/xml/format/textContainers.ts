@@ -1,4 +1,5 @@
-import { NodeKind, type NodeTable, type XmlName } from '../nodeTable';
+import { XML_NAMESPACE } from '../names';
+import { NO_ATTRIBUTE, NodeKind, type NodeTable, type XmlName } from '../nodeTable';
 
 /** A document type in which whitespace between child elements can be visible text. */
 interface Vocabulary {
@@ -77,4 +78,9 @@ export function findTextContainers(table: NodeTable): Uint8Array {
     if (isMixed || isInline[table.getNameId(node)] === 1) isContainer[table.getNameId(parent)] = 1;
   }
   return isContainer;
+}
+
+export function preservesSpace(table: NodeTable, element: number): boolean {
+  const attribute = table.findAttribute(element, 'space', XML_NAMESPACE);
+  return attribute !== NO_ATTRIBUTE && table.getAttributeValue(attribute) === 'preserve';
 }

@@ -84,6 +84,7 @@ export function parseEntityDeclaration(context: ParserContext, isApplied: boolea
   const entities = isParameter ? dtd.parameterEntities : dtd.generalEntities;
   // The first declaration of an entity is binding.
   if (isApplied && !entities.has(name)) {
+    if (definition.kind === 'unparsed') context.table.unparsedEntityNames.add(name);
     entities.set(name, {
       name,
       ...definition,
