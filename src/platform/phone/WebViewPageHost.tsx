@@ -1,6 +1,6 @@
 import { useImperativeHandle, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { WebView, type WebViewNavigation } from 'react-native-webview';
+import { WebView, type WebViewNavigation, type WebViewProps } from 'react-native-webview';
 import type { PageHostProps } from '../pageHost';
 
 /** Gives the page an origin, which its Blob worker needs. No request is sent to it. */
@@ -8,6 +8,9 @@ const BASE_URL = 'https://localhost/';
 
 /** The library opens a URL outside this list in another app, bypassing `isInitialLoad`. */
 const ORIGIN_WHITELIST = ['*'];
+
+/** An array, because Android's view manager rejects the string form. */
+const DATA_DETECTOR_TYPES: WebViewProps['dataDetectorTypes'] = ['none'];
 
 /** iOS asks before it loads `html`, with the base URL. Android asks only for later navigations. */
 function isInitialLoad({ url, navigationType }: WebViewNavigation): boolean {
@@ -53,7 +56,7 @@ export function WebViewPageHost({
         onShouldStartLoadWithRequest={isInitialLoad}
         setSupportMultipleWindows={false}
         allowsLinkPreview={false}
-        dataDetectorTypes={['none']}
+        dataDetectorTypes={DATA_DETECTOR_TYPES}
         incognito
         // Keyboard
         keyboardDisplayRequiresUserAction={false}

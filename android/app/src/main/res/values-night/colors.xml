@@ -1,4 +1,4 @@
 <resources>
     <color name="app_background">#12131A</color>
-    <color name="app_primary">#B6C4FF</color>
+    <color name="app_primary">#B5C4FF</color>
 </resources>
