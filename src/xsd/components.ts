@@ -1,5 +1,6 @@
 import { createSingleParticle, Group, type Particle } from './automaton/particle';
 import type { Derivation, Documented, SimpleType } from './datatypes/simpleType';
+import type { NameMap } from './nameMap';
 import type { ExpandedName, NamespaceLookup } from './names';
 
 export type TypeDefinition = SimpleType | ComplexType;
@@ -110,11 +111,11 @@ export interface IdentityConstraint {
   readonly referencedKey: IdentityConstraint | null;
 }
 
-/** A compiled schema set: its global components by name key. */
+/** A compiled schema set: its global components. */
 export interface Schema {
-  readonly elements: ReadonlyMap<string, ElementDeclaration>;
-  readonly attributes: ReadonlyMap<string, AttributeDeclaration>;
-  readonly types: ReadonlyMap<string, TypeDefinition>;
+  readonly elements: NameMap<ElementDeclaration>;
+  readonly attributes: NameMap<AttributeDeclaration>;
+  readonly types: NameMap<TypeDefinition>;
   readonly targetNamespaces: ReadonlySet<string>;
   /** The namespaces of schema documents that could not be loaded. */
   readonly incompleteNamespaces: ReadonlySet<string>;

@@ -12,7 +12,7 @@ import {
 import { findBuiltInType } from './datatypes/builtInTypes';
 import { getValueKey } from './datatypes/checkValue';
 import type { Derivation, SimpleType } from './datatypes/simpleType';
-import { type ExpandedName, getNameKey, XSD_NAMESPACE } from './names';
+import { type ExpandedName, XSD_NAMESPACE } from './names';
 
 export const ANY_TYPE: ComplexType = {
   kind: 'complex',
@@ -39,7 +39,7 @@ export function findPredefinedType(name: ExpandedName): TypeDefinition | undefin
 }
 
 export function findType(schema: Schema, name: ExpandedName): TypeDefinition | undefined {
-  return findPredefinedType(name) ?? schema.types.get(getNameKey(name));
+  return findPredefinedType(name) ?? schema.types.get(name);
 }
 
 /** The type of the text of an element of `type`. Null unless its content is simple. */
@@ -108,9 +108,9 @@ export function listInstanceTypes(
   schema: Schema,
   declaration: ElementDeclaration | null,
 ): TypeDefinition[] {
-  return [...schema.types.values()].filter(
-    type => !type.isUnknown && isInstanceType(type, declaration),
-  );
+  return schema.types
+    .listValues()
+    .filter(type => !type.isUnknown && isInstanceType(type, declaration));
 }
 
 /** The documentation of a declaration, or else that of its type. */

@@ -28,11 +28,12 @@ export function suggestValues(
     return [correctListItems(type.itemType, value, lookupNamespace)].filter(isValid);
   }
   const choices = listValueChoices(type, lookupNamespace).map(choice => choice.text);
-  const otherChoices = value === '' || choices.length <= MAX_VALUE_FIXES ? choices : [];
-  return [...new Set([...findNearMisses(value, choices), ...otherChoices])].slice(
-    0,
-    MAX_VALUE_FIXES,
+  const completions = choices.filter(choice =>
+    choice.toLowerCase().startsWith(value.toLowerCase()),
   );
+  const otherChoices = choices.length <= MAX_VALUE_FIXES ? choices : [];
+  const suggestions = new Set([...findNearMisses(value, choices), ...completions, ...otherChoices]);
+  return [...suggestions].slice(0, MAX_VALUE_FIXES);
 }
 
 function correctListItems(

@@ -46,6 +46,7 @@ export function compileAttributeSet(
   node: SchemaNode,
   extendedSet: AttributeSet | null = null,
 ): AttributeSet {
+  if (extendedSet && node.children.length === 0) return extendedSet;
   const attributeUses = new Map(extendedSet?.attributeUses);
   const wildcards: Wildcard[] = [];
   for (const child of node.children) {
@@ -149,6 +150,7 @@ function addAttributeUse(
 }
 
 function checkSingleId(node: SchemaNode, uses: ReadonlyMap<string, AttributeUse>): void {
+  if (uses.size < 2) return;
   const [first, second] = [...uses.values()].filter(use => use.type.builtIn.name === 'ID');
   if (!second) return;
   const message = `An element may have only one ID attribute, but ${first.localName} and ${second.localName} are both IDs.`;

@@ -13,13 +13,10 @@ import { describeType, findPredefinedType } from '../typeHierarchy';
 import { capitalizeText } from '../wording';
 import type { CompileContext } from './compileContext';
 
-const DERIVATIONS: readonly Derivation[] = [
-  'extension',
-  'restriction',
-  'substitution',
-  'list',
-  'union',
-];
+const DERIVATIONS: Record<'block' | 'final', readonly Derivation[]> = {
+  block: ['extension', 'restriction', 'substitution'],
+  final: ['extension', 'restriction', 'list', 'union'],
+};
 
 /** The types that an attribute of `node` names. An undefined one becomes an unknown type. */
 export function resolveTypes(
@@ -74,7 +71,9 @@ export function readDerivations(
 ): readonly Derivation[] {
   const value = node.attributes[attributeName] ?? node.root.attributes[`${attributeName}Default`];
   if (!value) return [];
-  return DERIVATIONS.filter(derivation => value === '#all' || value.includes(derivation));
+  return DERIVATIONS[attributeName].filter(
+    derivation => value === '#all' || value.includes(derivation),
+  );
 }
 
 export function checkNotFinal(

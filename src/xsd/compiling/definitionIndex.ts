@@ -1,6 +1,7 @@
 import type { SchemaNode } from '../loading/schemaNode';
 import { XML_NAMESPACE_SOURCE } from '../loading/xmlNamespaceSchema';
-import { areNamesEqual, type ExpandedName, getNameKey } from '../names';
+import { NameMap } from '../nameMap';
+import { areNamesEqual, type ExpandedName } from '../names';
 
 /** Each name is also the noun that messages use. */
 export type SymbolSpace =
@@ -31,20 +32,20 @@ export function isIdentityConstraint(node: SchemaNode): boolean {
 
 /** The nodes that define the named components of a schema set, with redefinitions applied. */
 export class DefinitionIndex {
-  /** By name key. */
-  readonly definitions: Record<SymbolSpace, Map<string, SchemaNode>> = {
-    type: new Map(),
-    element: new Map(),
-    attribute: new Map(),
-    group: new Map(),
-    'attribute group': new Map(),
-    notation: new Map(),
-    'identity constraint': new Map(),
+  readonly definitions: Record<SymbolSpace, NameMap<SchemaNode>> = {
+    type: new NameMap(),
+    element: new NameMap(),
+    attribute: new NameMap(),
+    group: new NameMap(),
+    'attribute group': new NameMap(),
+    notation: new NameMap(),
+    'identity constraint': new NameMap(),
   };
   /** The definition that each self-reference inside a redefinition stands for. */
   readonly originalsByReference = new Map<SchemaNode, SchemaNode>();
   /** For each redefined group that does not refer to itself, the original that it must restrict. */
   readonly originalsByRestriction = new Map<SchemaNode, SchemaNode>();
+  private readonly earlierVersions = new Map<SchemaNode, readonly SchemaNode[]>();
 
   constructor(
     roots: readonly SchemaNode[],
@@ -64,9 +65,8 @@ export class DefinitionIndex {
     const space = SYMBOL_SPACES[node.name];
     const name = node.getGlobalName();
     if (!space || !name) return;
-    const key = getNameKey(name);
-    const existing = this.definitions[space].get(key);
-    if (!existing) this.definitions[space].set(key, node);
+    const existing = this.definitions[space].get(name);
+    if (!existing) this.definitions[space].set(name, node);
     else if (!isHarmlessDuplicate(node, existing)) reportDuplicate(node, space, existing);
   }
 
@@ -74,16 +74,25 @@ export class DefinitionIndex {
     const space = SYMBOL_SPACES[node.name];
     const name = node.getGlobalName();
     if (!space || !name) return;
-    const original = this.definitions[space].get(getNameKey(name));
-    this.definitions[space].set(getNameKey(name), node);
-    if (node.parent?.name === 'override') return;
-    if (original?.root === node.root) reportDuplicate(node, space, original);
-    if (original) return this.linkRedefinition(node, name, original);
-    this.definitions[space].delete(getNameKey(name));
+    const original = this.definitions[space].get(name);
+    if (node.parent?.name === 'override') return this.definitions[space].set(name, node);
+    if (original) {
+      this.definitions[space].set(name, node);
+      this.checkEarlierVersions(node, space, original);
+      return this.linkRedefinition(node, name, original);
+    }
     if (!this.incompleteNamespaces.has(name.namespaceUri)) {
       const message = `The redefined schema has no ${space} ${name.localName}.`;
       node.reportFault('schema-invalid-redefinition', message, 'name');
     }
+  }
+
+  /** A document cannot redefine what it has itself defined, even by way of another document. */
+  private checkEarlierVersions(node: SchemaNode, space: SymbolSpace, original: SchemaNode): void {
+    const versions = [original, ...(this.earlierVersions.get(original) ?? [])];
+    const ownVersion = versions.find(version => version.root === node.root);
+    if (ownVersion) reportDuplicate(node, space, ownVersion);
+    else this.earlierVersions.set(node, versions);
   }
 
   private linkRedefinition(node: SchemaNode, name: ExpandedName, original: SchemaNode): void {

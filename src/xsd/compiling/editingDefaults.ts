@@ -15,12 +15,15 @@ export function collectPrefixes({ roots }: DocumentSet): Map<string, string> {
 
 /** Global elements of the entry documents first, and among them those that nothing refers to. */
 export function sortRootCandidates(
-  nodes: Iterable<SchemaNode>,
+  nodes: readonly SchemaNode[],
   { entryLocations }: DocumentSet,
   referencedDefinitions: ReadonlySet<SchemaNode>,
 ): SchemaNode[] {
   const getRank = (node: SchemaNode): number =>
     (entryLocations.has(node.document.source.location) ? 0 : 2) +
     Number(referencedDefinitions.has(node));
-  return [...nodes].sort((left, right) => getRank(left) - getRank(right));
+  return nodes
+    .map(node => ({ node, rank: getRank(node) }))
+    .sort((left, right) => left.rank - right.rank)
+    .map(({ node }) => node);
 }

@@ -113,6 +113,7 @@ function checkSubstitution(node: SchemaNode, element: ElementDeclaration): void 
 
 /** Adds `element` to the substitutes of each direct or indirect head that does not block it. */
 export function joinSubstitutionGroups(element: ElementDeclaration): void {
+  if (element.substitutionHeads.length === 0) return;
   const heads = new Set(element.substitutionHeads);
   for (const head of heads) {
     if (canSubstitute(element, head)) head.substitutes.push(element);

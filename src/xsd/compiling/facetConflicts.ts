@@ -61,7 +61,8 @@ export function findFacetConflict(name: FacetName, restriction: Restriction): st
   if (name === 'pattern' || name === 'enumeration') return null;
   const { type, base, declaredFacets } = restriction;
   const excludedFacet = EXCLUDED_FACETS[name];
-  if (excludedFacet && declaredFacets.includes(excludedFacet)) {
+  const repeatsBase = type.facets[name] === base.facets[name];
+  if (excludedFacet && declaredFacets.includes(excludedFacet) && !repeatsBase) {
     return `A restriction cannot have both ${excludedFacet} and ${name}.`;
   }
   const fixedRequirement = base.facets.fixedFacets.includes(name) ? { [name]: 'equal to' } : {};

@@ -1,7 +1,9 @@
+import { getOrInsert } from '../../xml/collections';
 import { findValueFault, getValueKey } from '../datatypes/checkValue';
 import {
   BOUND_FACETS,
   type Bound,
+  copyRecord,
   deriveSimpleType,
   DIGIT_FACETS,
   type EnumerationValue,
@@ -16,7 +18,6 @@ import type { SchemaNode } from '../loading/schemaNode';
 import { PatternSyntaxError } from '../pattern/parsePattern';
 import { Pattern } from '../pattern/pattern';
 import { describeType } from '../typeHierarchy';
-import { getOrInsert } from '../../xml/collections';
 import type { CompileContext } from './compileContext';
 import { findFacetConflict } from './facetConflicts';
 
@@ -26,7 +27,7 @@ export function restrictSimpleType(
   restriction: SchemaNode,
   base: SimpleType,
 ): SimpleType {
-  const facets = { ...base.facets };
+  const facets = copyRecord(base.facets);
   const type = deriveSimpleType(base, { facets });
   if (base.isUnknown) return type;
   const nodesByFacet = groupApplicableFacets(restriction, base);
@@ -112,7 +113,7 @@ function checkFacetValue(node: SchemaNode, type: SimpleType): boolean {
 
 function compileBound(node: SchemaNode, base: SimpleType): Bound | null {
   // The bounds of the base have rules of their own: an exclusive bound may be repeated.
-  const facets = { ...base.facets };
+  const facets = copyRecord(base.facets);
   for (const name of BOUND_FACETS) facets[name] = null;
   if (!checkFacetValue(node, deriveSimpleType(base, { facets }))) return null;
   const text = collapseWhitespace(getFacetText(node));

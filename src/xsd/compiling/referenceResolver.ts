@@ -3,7 +3,7 @@ import type { DocumentSet } from '../loading/loadDocuments';
 import type { SchemaNode } from '../loading/schemaNode';
 import type { SchemaRequest } from '../loading/schemaSource';
 import { listBuiltInTypeNames } from '../datatypes/builtInTypes';
-import { type ExpandedName, getNameKey, XSD_NAMESPACE } from '../names';
+import { type ExpandedName, XSD_NAMESPACE } from '../names';
 import { describeNamespace, formatSuggestion } from '../wording';
 import type { DefinitionIndex, SymbolSpace } from './definitionIndex';
 
@@ -32,8 +32,7 @@ export class ReferenceResolver {
     attributeName: string,
   ): SchemaNode | null {
     const definition =
-      this.index.originalsByReference.get(referrer) ??
-      this.index.definitions[space].get(getNameKey(name));
+      this.index.originalsByReference.get(referrer) ?? this.index.definitions[space].get(name);
     const reportFault = (predicate: string): void =>
       referrer.reportFault(
         'schema-undefined-reference',
@@ -76,9 +75,9 @@ export class ReferenceResolver {
 
   private buildAdvice(space: SymbolSpace, name: ExpandedName): string {
     if (this.undefinedReferenceCount > MAX_ADVISED_REFERENCES) return '';
-    const names = [...this.index.definitions[space].values()].flatMap(
-      node => node.getGlobalName() ?? [],
-    );
+    const names = this.index.definitions[space]
+      .listValues()
+      .flatMap(node => node.getGlobalName() ?? []);
     if (space === 'type') {
       names.push(
         ...listBuiltInTypeNames().map(localName => ({ localName, namespaceUri: XSD_NAMESPACE })),

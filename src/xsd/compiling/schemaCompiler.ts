@@ -10,7 +10,7 @@ import type { CompileContext } from './compileContext';
 import { compileComplexType } from './complexTypes';
 import { findParticleRestrictionFault } from './constraints/particleRestriction';
 import { findAttributeRestrictionFault } from './constraints/typeRestriction';
-import { DefinitionIndex, type SymbolSpace } from './definitionIndex';
+import { DefinitionIndex } from './definitionIndex';
 import { collectPrefixes, sortRootCandidates } from './editingDefaults';
 import {
   compileElement,
@@ -55,24 +55,26 @@ export class SchemaCompiler implements CompileContext {
   }
 
   compileSchema(): Schema {
-    const types = this.compileSymbolSpace('type', node => this.getType(node));
-    const elements = this.compileSymbolSpace('element', this.getElement);
-    const attributes = this.compileSymbolSpace('attribute', this.getAttribute);
-    this.compileSymbolSpace('group', this.getGroup);
-    this.compileSymbolSpace('attribute group', this.getAttributeGroup);
+    const { definitions } = this.index;
+    const types = definitions.type.mapValues(node => this.getType(node));
+    const elements = definitions.element.mapValues(this.getElement);
+    const attributes = definitions.attribute.mapValues(this.getAttribute);
+    definitions.group.listValues().forEach(this.getGroup);
+    definitions['attribute group'].mapValues(this.getAttributeGroup);
+    definitions.notation.listValues().forEach(checkNotation);
     for (const [node, original] of this.index.originalsByRestriction) {
       this.compileRestrictingRedefinition(node, original);
     }
     // The loop also reaches the tasks that tasks add.
     for (const runTask of this.tasks) runTask();
-    for (const element of elements.values()) joinSubstitutionGroups(element);
+    for (const element of elements.listValues()) joinSubstitutionGroups(element);
     // Checks on the permissive stand-ins of missing definitions would only give follow-on faults.
     if (!this.hasAbandonedDefinition && this.references.undefinedReferenceCount === 0) {
       for (const runCheck of this.checks) runCheck();
     }
-    const { documents, references, index } = this;
+    const { documents, references } = this;
     const rootNodes = sortRootCandidates(
-      index.definitions.element.values(),
+      definitions.element.listValues(),
       documents,
       references.referencedDefinitions,
     );
@@ -97,16 +99,6 @@ export class SchemaCompiler implements CompileContext {
 
   deferCheck(check: () => void): void {
     this.checks.push(check);
-  }
-
-  private compileSymbolSpace<Component>(
-    space: SymbolSpace,
-    getComponent: (node: SchemaNode) => Component,
-  ): Map<string, Component> {
-    const components = new Map<string, Component>();
-    for (const [key, node] of this.index.definitions[space])
-      components.set(key, getComponent(node));
-    return components;
   }
 
   private compileRestrictingRedefinition(node: SchemaNode, original: SchemaNode): void {
@@ -159,4 +151,9 @@ export class SchemaCompiler implements CompileContext {
       node.reportFault('schema-limit', message, 'name');
     }
   }
+}
+
+function checkNotation(node: SchemaNode): void {
+  if (node.hasAttribute('public') || node.hasAttribute('system')) return;
+  node.reportFault('schema-syntax', `${node.tag} needs the attribute public or system.`);
 }

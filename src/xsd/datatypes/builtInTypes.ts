@@ -2,13 +2,14 @@ import { isName, isNmtoken, isNcName } from '../../xml/characters';
 import { XSD_NAMESPACE } from '../names';
 import { BASE64_BINARY_SPACE, HEX_BINARY_SPACE } from './binary';
 import * as dates from './dateTime';
-import { DECIMAL_SPACE } from './decimal';
+import { DECIMAL_SPACE, isWrittenAsInteger } from './decimal';
 import { DURATION_SPACE } from './duration';
 import { DOUBLE_SPACE, FLOAT_SPACE } from './floatingPoint';
 import type { ValueSpace } from './primitive';
 import {
   type Bound,
   type BuiltInTraits,
+  copyRecord,
   deriveSimpleType,
   type Facets,
   type SimpleType,
@@ -29,6 +30,7 @@ export const ANY_SIMPLE_TYPE: SimpleType = {
     name: 'anySimpleType',
     primitiveName: 'anySimpleType',
     valueSpace: STRING_SPACE,
+    allowsSpaces: true,
     matchesForm: null,
     description: 'text',
     advice: '',
@@ -74,8 +76,8 @@ export function getBuiltInType(localName: string): SimpleType {
 export function createListType(itemType: SimpleType): SimpleType {
   return deriveSimpleType(ANY_SIMPLE_TYPE, {
     itemType,
-    builtIn: { ...ANY_SIMPLE_TYPE.builtIn, description: 'a list of values' },
-    facets: { ...ANY_SIMPLE_TYPE.facets, whiteSpace: 'collapse' },
+    builtIn: copyRecord(ANY_SIMPLE_TYPE.builtIn, { description: 'a list of values' }),
+    facets: copyRecord(ANY_SIMPLE_TYPE.facets, { whiteSpace: 'collapse' }),
   });
 }
 
@@ -87,8 +89,8 @@ function defineType(
 ): SimpleType {
   const type = deriveSimpleType(base, {
     name: { localName: name, namespaceUri: XSD_NAMESPACE },
-    builtIn: { ...base.builtIn, name, ...traits },
-    facets: { ...base.facets, ...facets },
+    builtIn: copyRecord(base.builtIn, { name, ...traits }),
+    facets: copyRecord(base.facets, facets),
   });
   builtInTypes.set(name, type);
   return type;
@@ -100,7 +102,8 @@ function definePrimitive(
   description: string,
   advice = '',
 ): SimpleType {
-  const traits = { primitiveName: name, valueSpace, description, advice };
+  const allowsSpaces = ['string', 'anyURI', 'base64Binary'].includes(name);
+  const traits = { primitiveName: name, valueSpace, allowsSpaces, description, advice };
   const whiteSpace = name === 'string' ? 'preserve' : 'collapse';
   return defineType(name, ANY_SIMPLE_TYPE, traits, { whiteSpace });
 }
@@ -161,7 +164,7 @@ function defineNumberTypes(): void {
   const integer = defineType(
     'integer',
     definePrimitive('decimal', DECIMAL_SPACE, 'a number', advice),
-    { matchesForm: text => !text.includes('.'), description: 'a whole number', advice: '' },
+    { matchesForm: isWrittenAsInteger, description: 'a whole number', advice: '' },
     { fractionDigits: 0, fixedFacets: ['fractionDigits'] },
   );
   const nonPositive = defineIntegerRange('nonPositiveInteger', integer, null, 0n);

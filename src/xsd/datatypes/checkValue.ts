@@ -14,7 +14,7 @@ import {
   createPatternLimitFault,
   type ValueFault,
 } from './valueFault';
-import { normalizeWhitespace, splitList } from './whitespace';
+import { collapseWhitespace, normalizeWhitespace, splitList } from './whitespace';
 
 /** NUL cannot occur in XML, so it separates the parts of a key safely. */
 const KEY_SEPARATOR = '\0';
@@ -26,9 +26,9 @@ export function findValueFault(
   lookupNamespace: NamespaceLookup,
 ): ValueFault | null {
   if (type.memberTypes) return findUnionFault(type, type.memberTypes, rawText, lookupNamespace);
-  const text = normalizeWhitespace(rawText, type.facets.whiteSpace);
-  if (type.itemType) return findListFault(type, type.itemType, text, lookupNamespace);
-  return findAtomicFault(type, text, lookupNamespace);
+  if (type.itemType)
+    return findListFault(type, type.itemType, collapseWhitespace(rawText), lookupNamespace);
+  return findAtomicFault(type, rawText, lookupNamespace);
 }
 
 /** A string that is equal for equal values of any two types. `rawText` must be valid. */
@@ -72,13 +72,15 @@ export function acceptsAnyText({ builtIn, itemType, memberTypes, facets }: Simpl
 
 function findAtomicFault(
   type: SimpleType,
-  text: string,
+  rawText: string,
   lookupNamespace: NamespaceLookup,
 ): ValueFault | null {
-  const { valueSpace, matchesForm } = type.builtIn;
-  const { enumeration, length, minLength, maxLength } = type.facets;
-  const value = valueSpace.parseValue(text, lookupNamespace);
-  if (value === null || matchesForm?.(text) === false) {
+  const { valueSpace, allowsSpaces, matchesForm } = type.builtIn;
+  const { whiteSpace, enumeration, length, minLength, maxLength } = type.facets;
+  let value = allowsSpaces ? null : valueSpace.parseValue(rawText, lookupNamespace);
+  const text = value === null ? normalizeWhitespace(rawText, whiteSpace) : rawText;
+  value ??= valueSpace.parseValue(text, lookupNamespace);
+  if (value === null || matchesForm?.(text, value) === false) {
     return enumeration ? createEnumerationFault(type, text) : createLexicalFault(type, text);
   }
   const limitsLength = (length ?? minLength ?? maxLength) !== null;
@@ -163,7 +165,8 @@ function findPatternFault(type: SimpleType, text: string): ValueFault | null {
 }
 
 function matchesAnyPattern(patterns: readonly Pattern[], text: string): boolean {
-  return patterns.some(pattern => pattern.matches(text));
+  for (const pattern of patterns) if (pattern.matches(text)) return true;
+  return false;
 }
 
 function findLengthFault(type: SimpleType, count: number, text: string): ValueFault | null {
@@ -176,8 +179,8 @@ function findLengthFault(type: SimpleType, count: number, text: string): ValueFa
 
 function findDigitFault(type: SimpleType, value: Decimal, text: string): ValueFault | null {
   const { totalDigits, fractionDigits } = type.facets;
-  const fractionCount = value.fractionDigits.length;
-  const totalCount = value.integerDigits.length + fractionCount;
+  const fractionCount = value.fractionDigitCount;
+  const totalCount = value.integerDigitCount + fractionCount;
   if (fractionDigits !== null && fractionCount > fractionDigits) {
     return createCountFault(type, 'fractionDigits', fractionCount, text);
   }

@@ -58,8 +58,10 @@ export interface BuiltInTraits {
   readonly name: string;
   readonly primitiveName: string;
   readonly valueSpace: ValueSpace;
+  /** False when a text that parses can have no whitespace, and so needs no normalization. */
+  readonly allowsSpaces: boolean;
   /** Narrows the lexical space of the primitive type. */
-  readonly matchesForm: ((text: string) => boolean) | null;
+  readonly matchesForm: ((text: string, value: unknown) => boolean) | null;
   /** For messages, such as "a whole number". */
   readonly description: string;
   /** A sentence on how to write a value, or empty. */
@@ -83,27 +85,17 @@ export interface SimpleType {
   readonly isUnknown: boolean;
 }
 
-/** Copies `type` with `changes`. Every type gets the same object shape, which validation needs. */
-export function deriveSimpleType(type: SimpleType, changes: Partial<SimpleType>): SimpleType {
-  const { name, source, base, final, builtIn, itemType, memberTypes, facets, isUnknown } = {
-    ...type,
-    name: null,
-    base: type,
-    final: [],
-    ...changes,
-  };
-  return {
-    kind: 'simple',
-    name,
-    source,
-    base,
-    final,
-    builtIn,
-    itemType,
-    memberTypes,
-    facets,
-    isUnknown,
-  };
+/** Unlike a spread, this gives every copy the same hidden class, which keeps validation fast. */
+export function copyRecord<Fields extends object>(
+  record: Readonly<Fields>,
+  changes: Partial<NoInfer<Fields>> = {},
+): Fields {
+  return Object.assign({}, record, changes);
+}
+
+/** An anonymous type with `base` as its base type, unless `changes` says otherwise. */
+export function deriveSimpleType(base: SimpleType, changes: Partial<SimpleType>): SimpleType {
+  return copyRecord<SimpleType>(base, { name: null, base, final: [], ...changes });
 }
 
 /** The atomic types that values of `type` can have, through lists and unions. */

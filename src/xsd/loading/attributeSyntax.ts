@@ -1,5 +1,6 @@
 import { getBuiltInType } from '../datatypes/builtInTypes';
 import { findValueFault } from '../datatypes/checkValue';
+import { resolveQualifiedName } from '../datatypes/textual';
 import { splitList } from '../datatypes/whitespace';
 import type { NamespaceLookup } from '../names';
 import { formatList } from '../wording';
@@ -15,7 +16,10 @@ export interface AttributeSyntax {
 export const TEXT: AttributeSyntax = { description: 'text', accepts: () => true };
 export const BOOLEAN = createTypeSyntax('boolean', 'true or false');
 export const LOCAL_NAME = createTypeSyntax('NCName', 'a name without spaces or colons');
-export const QUALIFIED_NAME = createTypeSyntax('QName', 'a name whose prefix is declared');
+export const QUALIFIED_NAME: AttributeSyntax = {
+  description: 'a name whose prefix is declared',
+  accepts: (value, lookup) => resolveQualifiedName(value, lookup) !== null,
+};
 export const QUALIFIED_NAMES = createListSyntax(QUALIFIED_NAME);
 export const URI = createTypeSyntax('anyURI', 'a URI');
 export const LANGUAGE = createTypeSyntax('language', 'a language code such as en');

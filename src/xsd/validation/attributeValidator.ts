@@ -17,6 +17,7 @@ export class AttributeValidator {
     const { table } = this.context;
     const end = table.getAttributeEnd(element);
     let requiredCount = 0;
+    let idCount = 0;
     for (let attribute = table.getFirstAttribute(element); attribute < end; attribute++) {
       if (table.isNamespaceDeclaration(attribute)) continue;
       const { assessment, isRequired, valueRule } = rule.getAttributeRule(
@@ -24,6 +25,7 @@ export class AttributeValidator {
       );
       if (isRequired) requiredCount++;
       if (valueRule?.needsCheck) {
+        if (valueRule.isId) idCount++;
         this.values.checkValue(valueRule, table.getAttributeValue(attribute), element, attribute);
       } else if (assessment === 'refused') {
         this.reportRefusedAttribute(element, rule, attribute);
@@ -35,6 +37,7 @@ export class AttributeValidator {
         this.recordUndeclaredAttribute(attribute, assessment);
       }
     }
+    if (idCount > 1 && rule.complexType?.attributeWildcard) this.reportSeveralIds(element);
     if (requiredCount < rule.requiredAttributes.length) this.reportMissingAttributes(element, rule);
   }
 
@@ -88,6 +91,14 @@ export class AttributeValidator {
         repair: { kind: 'add-attribute', element, use },
       }));
     }
+  }
+
+  /** Without a wildcard, the schema's own constraints already rule this out. */
+  private reportSeveralIds(element: number): void {
+    this.context.reportElement(element, tag => ({
+      code: 'duplicate-id',
+      message: `${tag} may have only one attribute that is an ID.`,
+    }));
   }
 
   private recordUndeclaredAttribute(attribute: number, assessment: Assessment): void {

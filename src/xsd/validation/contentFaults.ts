@@ -1,4 +1,5 @@
 import { NO_NODE, type NodeTable } from '../../xml/nodeTable';
+import { formatNumber } from '../../xml/quantities';
 import type { ContentLeaf } from '../components';
 import type { ContentModel } from '../contentModel/contentModel';
 import { findDestination } from '../contentModel/findDestination';
@@ -114,7 +115,8 @@ class ContentExplainer {
     if (destination !== null || maxCount === 0 || maxCount >= names.length) return null;
     if (names.filter(name => areNamesEqual(name, names[index])).length <= maxCount) return null;
     const tag = this.formatChild(index);
-    const limit = maxCount === 1 ? `only one ${tag}` : `at most ${maxCount} ${tag} elements`;
+    const limit =
+      maxCount === 1 ? `only one ${tag}` : `at most ${formatNumber(maxCount)} ${tag} elements`;
     return {
       code: 'too-many-elements',
       message: `${this.parentTag} allows ${limit}.`,

@@ -18,9 +18,7 @@ export function reportUndeclaredElement(context: ValidationContext, element: num
   const { schema, table } = context;
   context.reportElement(element, tag => {
     const name = table.getName(element);
-    const neighbors = listGlobalElements(schema).filter(
-      each => each.namespaceUri === name.namespaceUri,
-    );
+    const neighbors = schema.rootCandidates.filter(each => each.namespaceUri === name.namespaceUri);
     const candidates = findSimilarNames(name, neighbors);
     const advice = candidates[0]
       ? ` Did you mean ${describeName(table, element, candidates[0], 'element')}?`
@@ -60,7 +58,7 @@ export function explainUndeclaredRoot(
 ): Explanation {
   const name = table.getName(root);
   const tag = formatTag(table, root);
-  const globalElements = listGlobalElements(schema);
+  const globalElements = schema.rootCandidates;
   const candidates = findSimilarNames(name, globalElements);
   const repair = { kind: 'rename-element', element: root, candidates } as const;
   if (candidates[0]?.localName === name.localName) {
@@ -88,8 +86,4 @@ export function explainUndeclaredRoot(
     message: `The schema does not declare ${tag}. ${advice}`,
     repair,
   };
-}
-
-function listGlobalElements(schema: Schema): ElementDeclaration[] {
-  return listConcreteElements(schema.elements.values());
 }

@@ -27,6 +27,7 @@ export interface ValueRule {
   readonly type: SimpleType;
   readonly constraint: ValueConstraint | null;
   readonly fixedKey: string | null;
+  readonly isId: boolean;
   readonly hasIdentifiers: boolean;
   /** False when every text is valid, so that the value need not be read. */
   readonly needsCheck: boolean;
@@ -105,7 +106,7 @@ export class ElementRule {
         similarUses: findSimilarNames(name, this.listAttributeUses()),
       };
     }
-    const declaration = this.schema.attributes.get(getNameKey(name));
+    const declaration = this.schema.attributes.get(name);
     if (!declaration || wildcard.processContents === 'skip')
       return { assessment: wildcard.processContents };
     return { valueRule: createValueRule(declaration.type, declaration.valueConstraint) };
@@ -118,7 +119,14 @@ function createValueRule(type: SimpleType, constraint: ValueConstraint | null): 
     IDENTIFIER_TYPES.includes(builtIn.name),
   );
   const needsCheck = hasIdentifiers || fixedKey !== null || !acceptsAnyText(type);
-  return { type, constraint, fixedKey, hasIdentifiers, needsCheck };
+  return {
+    type,
+    constraint,
+    fixedKey,
+    isId: type.builtIn.name === 'ID',
+    hasIdentifiers,
+    needsCheck,
+  };
 }
 
 /** The element rules and content models that one document has needed so far. */
@@ -152,11 +160,7 @@ export class RuleCache {
   }
 
   findGlobalElement(name: ExpandedName): ElementDeclaration | null {
-    return getOrInsert(
-      this.globalElements,
-      name,
-      () => this.schema.elements.get(getNameKey(name)) ?? null,
-    );
+    return getOrInsert(this.globalElements, name, () => this.schema.elements.get(name) ?? null);
   }
 
   private getWildcardRule(assessment: Assessment, name: ExpandedName): ElementRule {

@@ -65,7 +65,9 @@ export class FieldReader {
     for (let attribute = table.getFirstAttribute(element); attribute < end; attribute++) {
       const name = table.getAttributeName(attribute);
       if (table.isNamespaceDeclaration(attribute) || !matchesNameTest(test, name)) continue;
-      const type = rule.getAttributeRule(name).valueRule?.type ?? ANY_SIMPLE_TYPE;
+      const { assessment, valueRule } = rule.getAttributeRule(name);
+      if (assessment === 'skip') continue;
+      const type = valueRule?.type ?? ANY_SIMPLE_TYPE;
       values.push(this.createValue(element, attribute, type, table.getAttributeValue(attribute)));
     }
     if (values.length > previousCount && test.localName !== null) return;

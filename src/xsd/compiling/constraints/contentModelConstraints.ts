@@ -1,9 +1,8 @@
 import { collectLeaves } from '../../automaton/particle';
-import type { ContentParticle, ElementDeclaration } from '../../components';
+import type { ContentParticle, ElementDeclaration, TypeDefinition } from '../../components';
 import { listSubstitutionGroup } from '../../contentModel/leaves';
 import type { SchemaNode } from '../../loading/schemaNode';
-import { getNameKey } from '../../names';
-import { getOrInsert } from '../../../xml/collections';
+import { NameMap } from '../../nameMap';
 import { findAmbiguousLeaf } from './ambiguity';
 
 export function checkContentModel(node: SchemaNode, particle: ContentParticle): void {
@@ -21,13 +20,14 @@ export function checkContentModel(node: SchemaNode, particle: ContentParticle): 
 }
 
 /** Element Declarations Consistent, Part 1, 3.8.6. */
-function findInconsistentElement(particle: ContentParticle): ElementDeclaration | undefined {
-  const elementsByName = new Map<string, ElementDeclaration>();
-  return [...collectLeaves(particle)]
-    .filter(leaf => leaf.kind === 'element')
-    .flatMap(listSubstitutionGroup)
-    .find(
-      element =>
-        getOrInsert(elementsByName, getNameKey(element), () => element).type !== element.type,
-    );
+function findInconsistentElement(particle: ContentParticle): ElementDeclaration | null {
+  const typesByName = new NameMap<TypeDefinition>();
+  for (const leaf of collectLeaves(particle)) {
+    if (leaf.kind === 'wildcard') continue;
+    for (const element of listSubstitutionGroup(leaf)) {
+      if ((typesByName.get(element) ?? element.type) !== element.type) return element;
+      typesByName.set(element, element.type);
+    }
+  }
+  return null;
 }
