@@ -3,6 +3,11 @@ import { Decoration, type DecorationSet, EditorView, ViewPlugin } from '@codemir
 import { getOrInsert } from '../../xml/collections';
 import { getColoredRanges, type SyntaxColor } from '../syntax/coloredRanges';
 import { syntaxIndexField } from '../syntax/syntaxIndex';
+import {
+  getOnScreenRanges,
+  haveOnScreenRangesChanged,
+  onScreenRangeTracking,
+} from './onScreenRanges';
 import { getColor } from './theme';
 
 export const SYNTAX_CLASS_NAMES: Record<SyntaxColor, string> = {
@@ -15,7 +20,9 @@ export const SYNTAX_CLASS_NAMES: Record<SyntaxColor, string> = {
 };
 
 const syntaxTheme = EditorView.theme({
-  '.xml-tag': { color: getColor('tag') },
+  // An alignment of 0 moves nothing, but ends the run of text that the browser shapes as a whole.
+  // Without it, Chromium shapes all of a minified line again on every keystroke.
+  '.xml-tag': { color: getColor('tag'), verticalAlign: '0' },
   '.xml-attribute-name': { color: getColor('attributeName') },
   '.xml-attribute-value': { color: getColor('attributeValue') },
   '.xml-comment': { color: getColor('comment'), fontStyle: 'italic' },
@@ -34,8 +41,8 @@ function getMark(color: SyntaxColor): Decoration {
 function buildDecorations(view: EditorView): DecorationSet {
   const index = view.state.field(syntaxIndexField);
   const builder = new RangeSetBuilder<Decoration>();
-  for (const { from, to } of view.visibleRanges) {
-    for (const { start, end, color } of getColoredRanges(index, from, to)) {
+  for (const range of getOnScreenRanges(view)) {
+    for (const { start, end, color } of getColoredRanges(index, range.start, range.end)) {
       builder.add(start, end, getMark(color));
     }
   }
@@ -45,8 +52,8 @@ function buildDecorations(view: EditorView): DecorationSet {
 const coloringPlugin = ViewPlugin.define(
   view => ({
     decorations: buildDecorations(view),
-    update({ docChanged, viewportChanged }) {
-      if (docChanged || viewportChanged) this.decorations = buildDecorations(view);
+    update(update) {
+      if (haveOnScreenRangesChanged(update)) this.decorations = buildDecorations(view);
     },
   }),
   { decorations: plugin => plugin.decorations },
@@ -55,6 +62,7 @@ const coloringPlugin = ViewPlugin.define(
 /** The highest precedence makes these the innermost spans, so other marks are not split by them. */
 export const syntaxColoring: Extension = [
   syntaxIndexField,
+  onScreenRangeTracking,
   Prec.highest(coloringPlugin),
   syntaxTheme,
 ];

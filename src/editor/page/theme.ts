@@ -1,6 +1,7 @@
-import type { Extension } from '@codemirror/state';
+import { EditorState, type Extension } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 import type { EditorColors, EditorOptions } from '../protocol';
+import { lineWrapping } from './lineWrapping';
 
 /** A CSS value for one of the app's colours. */
 export function getColor(name: keyof EditorColors): string {
@@ -21,7 +22,7 @@ export const sourceTheme = EditorView.theme({
     WebkitTextSizeAdjust: '100%',
   },
   '.cm-content': { padding: '6px 0 24px', caretColor: getColor('cursor') },
-  '.cm-line': { padding: '0 10px 0 8px' },
+  '.cm-line': { padding: '0 6px 0 calc(8px + var(--hanging-indent, 0px))' },
   '.cm-content ::selection': { backgroundColor: getColor('selection') },
   '.cm-gutters': {
     border: 'none',
@@ -33,14 +34,19 @@ export const sourceTheme = EditorView.theme({
   // The line height equals that of the text: 0.8 × 1.875 = 1.5.
   '.cm-lineNumbers .cm-gutterElement': {
     minWidth: '2ch',
-    padding: '0.1em 0 0',
+    padding: '0.05em 0 0',
     fontSize: '0.8em',
     lineHeight: '1.875',
   },
-  '.cm-specialChar': { color: getColor('error') },
 });
 
-export function createAppearance({ colors, isDark, fontSize, wrap }: EditorOptions): Extension {
+export function createAppearance({
+  colors,
+  isDark,
+  fontSize,
+  wrap,
+  indent,
+}: EditorOptions): Extension {
   const declarations = [
     ...Object.entries(colors).map(([name, value]) => `--${name}: ${value}`),
     `color-scheme: ${isDark ? 'dark' : 'light'}`,
@@ -49,7 +55,8 @@ export function createAppearance({ colors, isDark, fontSize, wrap }: EditorOptio
   return [
     EditorView.editorAttributes.of({ style: declarations.join('; ') }),
     EditorView.darkTheme.of(isDark),
-    wrap ? EditorView.lineWrapping : [],
+    EditorState.tabSize.of(indent),
+    wrap ? lineWrapping : [],
   ];
 }
 

@@ -4,17 +4,13 @@ import { syntaxIndexField } from './syntaxIndex';
 import { findPartnerTag } from './tagMatching';
 import { isTag, opensElement, pairTags, type Token } from './tokens';
 
-export interface FoldRange {
+interface FoldRange {
   readonly from: number;
   readonly to: number;
 }
 
 /** A longer line is minified, and tokenizing all of it on every edit would be slow. */
-const MAX_FOLDABLE_LINE_LENGTH = 4000;
-
-function canFoldLine(state: EditorState, line: Line): boolean {
-  return line.length < MAX_FOLDABLE_LINE_LENGTH && line.to < state.doc.length;
-}
+const MAX_FOLDABLE_LINE_LENGTH = 1000;
 
 function isClosedBelow(line: Line, closingTag: Token): boolean {
   return closingTag.start > line.to && closingTag.kind !== TokenKind.MissingTagClose;
@@ -25,29 +21,37 @@ function getTags(state: EditorState, from: number, to: number): Token[] {
   return tokens.filter(token => isTag(token) && token.start >= from);
 }
 
-/**
- * The starts of the lines in the range that open an element and do not close it. Reads only the
- * range: an element that is still open at `to` is assumed to be closed later.
- */
-export function findFoldableLines(state: EditorState, from: number, to: number): number[] {
-  const firstLine = state.doc.lineAt(from);
-  if (firstLine.to >= to && !canFoldLine(state, firstLine)) return [];
+/** Reads only the range: an element that is still open at `to` is assumed to be closed later. */
+function findLinesWithOpenTags(state: EditorState, from: number, to: number): number[] {
+  if (from >= to) return [];
   const tags = getTags(state, from, to);
   const partners = pairTags(tags);
-  const lineStarts = new Set<number>();
-  for (const startTag of tags.filter(opensElement)) {
+  return tags.filter(opensElement).flatMap(startTag => {
     const line = state.doc.lineAt(startTag.start);
     const closingTag = partners.get(startTag);
     const continuesBelow = closingTag ? isClosedBelow(line, closingTag) : to < state.doc.length;
-    if (continuesBelow && canFoldLine(state, line)) lineStarts.add(line.from);
+    return continuesBelow ? line.from : [];
+  });
+}
+
+/** The starts of the lines in the range that open an element and do not close it. */
+export function findFoldableLines(state: EditorState, from: number, to: number): number[] {
+  const lineStarts: number[] = [];
+  let shortLinesStart = from;
+  for (let offset = from; offset < to;) {
+    const line = state.doc.lineAt(offset);
+    offset = line.to + 1;
+    if (line.length <= MAX_FOLDABLE_LINE_LENGTH) continue;
+    lineStarts.push(...findLinesWithOpenTags(state, shortLinesStart, line.from - 1));
+    shortLinesStart = offset;
   }
-  return [...lineStarts];
+  return lineStarts.concat(findLinesWithOpenTags(state, shortLinesStart, to));
 }
 
 /** From the end of the line to the closing tag of the first element that the line leaves open. */
 export function findFoldRange(state: EditorState, lineStart: number): FoldRange | null {
   const line = state.doc.lineAt(lineStart);
-  if (!canFoldLine(state, line)) return null;
+  if (line.length > MAX_FOLDABLE_LINE_LENGTH) return null;
   const tags = getTags(state, line.from, line.to);
   const partners = pairTags(tags);
   for (const startTag of tags.filter(tag => opensElement(tag) && !partners.has(tag))) {

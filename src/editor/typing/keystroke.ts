@@ -23,6 +23,6 @@ export function readTextBefore(state: EditorState, offset: number): string {
   return state.sliceDoc(Math.max(0, offset - LOOKAROUND_LENGTH), offset);
 }
 
-export function readTextAfter(state: Pick<EditorState, 'doc'>, offset: number): string {
-  return state.doc.sliceString(offset, offset + LOOKAROUND_LENGTH);
+export function readTextAfter(state: EditorState, offset: number): string {
+  return state.sliceDoc(offset, offset + LOOKAROUND_LENGTH);
 }

@@ -1,4 +1,4 @@
-import { EditorState, type Transaction } from '@codemirror/state';
+import { EditorState } from '@codemirror/state';
 import { findNameEnd } from '../../xml/characters';
 import type { TextChange } from '../../xml/textChange';
 import { TokenKind } from '../../xml/tokenizer/tokenizer';
@@ -9,29 +9,29 @@ import { opensElement, type Token } from '../syntax/tokens';
 import { readTextAfter } from './keystroke';
 import { minimizeChange } from './minimalChange';
 
-/** The start tag in whose name the only change of `transaction` begins, if it stays in that tag. */
-function findEditedStartTag({ startState, changes }: Transaction): Token | null {
-  const [{ from, to, insert }, ...otherChanges] = listChanges(changes);
-  if (otherChanges.length > 0) return null;
-  const tag = findTagAround(startState.field(syntaxIndexField), from);
+/** The start tag in whose name `change` begins, if the change stays within that tag. */
+function findEditedStartTag(state: EditorState, { from, to, insert }: TextChange): Token | null {
+  const tag = findTagAround(state.field(syntaxIndexField), from);
   if (!tag || !opensElement(tag) || from > tag.end) return null;
-  return /[<>]/.test(insert + startState.sliceDoc(from, to)) ? null : tag;
+  return /[<>]/.test(insert + state.sliceDoc(from, to)) ? null : tag;
 }
 
-function findEndTagChange(transaction: Transaction): TextChange | null {
-  const startTag = findEditedStartTag(transaction);
+function findEndTagChange(state: EditorState, change: TextChange): TextChange | null {
+  const startTag = findEditedStartTag(state, change);
   if (!startTag) return null;
-  const tagText = readTextAfter({ doc: transaction.newDoc }, startTag.start + 1);
+  const tagText =
+    state.sliceDoc(startTag.start + 1, change.from) +
+    change.insert +
+    readTextAfter(state, change.to);
   const newName = tagText.slice(0, findNameEnd(tagText, 0));
   const isStillStartTag = !/^[/!?]/.test(tagText);
   if (newName === startTag.tagName || !isStillStartTag) return null;
 
-  const { startState } = transaction;
-  const index = startState.field(syntaxIndexField);
+  const index = state.field(syntaxIndexField);
   const endTag = findPartnerTag(index, startTag);
   if (endTag?.kind !== TokenKind.EndTagOpen || isEndTagMissing(index, startTag)) return null;
   const nameStart = endTag.end - endTag.tagName.length;
-  return minimizeChange(startState.doc, { from: nameStart, to: endTag.end, insert: newName });
+  return minimizeChange(state.doc, { from: nameStart, to: endTag.end, insert: newName });
 }
 
 /**
@@ -39,6 +39,7 @@ function findEndTagChange(transaction: Transaction): TextChange | null {
  * keys, deletions, pasted text, and each step of an input method's composition.
  */
 export const renameEndTag = EditorState.transactionFilter.of(transaction => {
-  const change = transaction.docChanged ? findEndTagChange(transaction) : null;
-  return change ? [transaction, { changes: change }] : transaction;
+  const changes = listChanges(transaction.changes);
+  const endTagChange = changes.length === 1 && findEndTagChange(transaction.startState, changes[0]);
+  return endTagChange ? [transaction, { changes: endTagChange }] : transaction;
 });
