@@ -15,7 +15,6 @@ import {
 import { DEFAULT_FILE_FORMAT } from '../xml/encoding/fileFormat';
 import type { TextChange, TextRange } from '../xml/textChange';
 import type { EditorDocument, EditorEvents, EditRequest } from './protocol';
-import { mapOffset } from './selectionMapping';
 
 /** An EditorView, or anything else that holds an editor state. */
 export interface EditorTarget {
@@ -37,7 +36,7 @@ export const EMPTY_DOCUMENT: EditorDocument = {
 };
 
 /** Marks the transaction of an `EditRequest`. Any other change of the text is the user's. */
-export const requestIdAnnotation = Annotation.define<number>();
+const requestIdAnnotation = Annotation.define<number>();
 
 const versionedTextField = StateField.define<VersionedText>({
   create() {
@@ -83,14 +82,10 @@ export function applyEditRequest(target: EditorTarget, request: EditRequest): bo
   const { state } = target;
   if (request.baseVersion !== getVersion(state)) return false;
   const changes = state.changes(request.changes);
-  const selection = request.selection ?? {
-    start: mapOffset(state.doc, changes, state.selection.main.from),
-    end: mapOffset(state.doc, changes, state.selection.main.to),
-  };
   target.dispatch(
     state.update({
       changes,
-      selection: createSelection(selection, changes.newLength),
+      selection: createSelection(request.selection, changes.newLength),
       annotations: requestIdAnnotation.of(request.requestId),
       // The app applies the same changes to its own text, so no typing aid may add to them.
       filter: false,
@@ -120,7 +115,7 @@ export function commitTransaction(
   applyTransaction();
   const selection = { start: state.selection.main.from, end: state.selection.main.to };
   if (requestId !== undefined) {
-    events.onRequestApplied(requestId, selection);
+    events.onRequestApplied(requestId);
   } else if (docChanged) {
     events.onUserEdit({
       baseVersion: before.version,
@@ -129,7 +124,7 @@ export function commitTransaction(
       isSeparateStep: !KEYSTROKE_EVENTS.some(event => transaction.isUserEvent(event)),
     });
   } else if (!state.selection.eq(startState.selection)) {
-    events.onSelectionChange(after.version, selection);
+    events.onSelectionChange(selection);
   }
 }
 

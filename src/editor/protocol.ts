@@ -15,6 +15,8 @@ export interface EditorDocument {
 export interface EditRequest extends TextEdit {
   readonly requestId: number;
   readonly baseVersion: number;
+  /** The page scrolls to it. */
+  readonly selection: TextRange;
 }
 
 /** An edit that the page has applied. The resulting version is `baseVersion + 1`. */
@@ -90,10 +92,10 @@ export interface EditorApi {
 /** Events from the editor page to the app, in the order in which they happened. */
 export interface EditorEvents {
   onUserEdit(edit: UserEdit): void;
-  onRequestApplied(requestId: number, selection: TextRange): void;
+  onRequestApplied(requestId: number): void;
   /** The user's edit was refused because the document would have had `sizeBytes`. */
   onSizeLimitExceeded(sizeBytes: number): void;
-  onSelectionChange(version: number, selection: TextRange): void;
+  onSelectionChange(selection: TextRange): void;
   onFocusChange(hasFocus: boolean): void;
   onShortcut(shortcut: EditorShortcut): void;
 }

@@ -14,6 +14,7 @@ class EditorHost implements EditorEvents {
   selection: TextRange = { start: 0, end: 0 };
   hasFocus = false;
   readonly edits: UserEdit[] = [];
+  readonly appliedRequestIds: number[] = [];
   readonly shortcuts: string[] = [];
   readonly refusedSizes: number[] = [];
 
@@ -22,8 +23,8 @@ class EditorHost implements EditorEvents {
     this.text = applyTextChanges(this.text, edit.changes);
     this.selection = edit.selection;
   };
-  onRequestApplied = (_requestId: number, selection: TextRange) => (this.selection = selection);
-  onSelectionChange = (_version: number, selection: TextRange) => (this.selection = selection);
+  onRequestApplied = (requestId: number) => this.appliedRequestIds.push(requestId);
+  onSelectionChange = (selection: TextRange) => (this.selection = selection);
   onSizeLimitExceeded = (sizeBytes: number) => this.refusedSizes.push(sizeBytes);
   onFocusChange = (hasFocus: boolean) => (this.hasFocus = hasFocus);
   onShortcut = (shortcut: string) => this.shortcuts.push(shortcut);
