@@ -15,8 +15,8 @@ export interface Match {
   readonly preview: Preview;
 }
 
-/** Matches of one field share one `field` object for as long as they are read in a row. */
-export interface MatchLocation {
+/** Matches of one field share one `field` object, so fields compare by identity. */
+interface MatchLocation {
   readonly field: Field;
   readonly range: SourceRange;
 }

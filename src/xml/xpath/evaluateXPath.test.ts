@@ -53,6 +53,7 @@ describe('values', () => {
     ['round(-2.5)', '-2'],
     ['1 div round(-0.2)', '-Infinity'],
     ["number(' -.5\n')", '-0.5'],
+    ["number('-4.512')", '-4.512'],
     ["number('1e3')", 'NaN'],
     ["number('+1')", 'NaN'],
     ["number('0x10')", 'NaN'],

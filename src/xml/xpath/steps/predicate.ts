@@ -14,7 +14,7 @@ export interface IndexRange {
 }
 
 /** Selects by position alone, as `[1]`, `[last()]` and `[position() < 4]` do. */
-export interface RangePredicate {
+interface RangePredicate {
   readonly kind: 'range';
   /** The range ends at or before this index, whatever the context size. */
   readonly maxEnd: number;

@@ -6,7 +6,8 @@ interface Vocabulary {
   readonly attributes: readonly (readonly string[])[];
 }
 
-const VALUES = ['1', '2', '3', '-4.5', ' 7 ', 'x', 'y x', 'é😀', 'a&amp;b', '\n  '];
+// The space after -4.5 keeps adjacent digits out of its fraction, which libxml2 parses inexactly.
+const VALUES = ['1', '2', '3', '-4.5 ', ' 7 ', 'x', 'y x', 'é😀', 'a&amp;b', '\n  '];
 const LEAVES = [...VALUES, '<![CDATA[2]]>', '<![CDATA[<x>]]>', '<!--1-->', '<?t 2?>', '<?u?>'];
 const MAX_DEPTH = 3;
 

@@ -47,4 +47,4 @@ function expandSymbol(symbol: string, depth: number, choices: Iterator<number, u
 export const expressionArbitrary = fc
   .noBias(fc.array(fc.nat(9999), { minLength: 10, maxLength: 40, size: 'max' }))
   .map(choices => expandSymbol('expression', 0, choices.values()))
-  .filter(expression => !/@.*following::/.test(expression));
+  .filter(expression => !/(?:@|attribute::).*following::/.test(expression));
