@@ -16,9 +16,21 @@ const ALLOWED_IMPORTS = {
   editor: ['xml', 'bridge'],
   compare: ['editor', 'xml', 'bridge'],
   storage: ['platform', 'xml'],
-  store: ['engine', 'editor', 'storage', 'platform', 'bridge', 'xml'],
-  ui: ['editor', 'platform', 'bridge', 'xml'],
-  screens: ['ui', 'store', 'storage', 'engine', 'editor', 'compare', 'platform', 'bridge', 'xml'],
+  samples: [],
+  store: ['samples', 'engine', 'editor', 'storage', 'platform', 'bridge', 'xml'],
+  ui: ['engine', 'editor', 'platform', 'bridge', 'xml'],
+  screens: [
+    'samples',
+    'ui',
+    'store',
+    'storage',
+    'engine',
+    'editor',
+    'compare',
+    'platform',
+    'bridge',
+    'xml',
+  ],
 };
 
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({

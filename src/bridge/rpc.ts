@@ -36,7 +36,8 @@ export interface RpcEndpoint<RemoteFunctions> {
 
 type UntypedFunctions = Record<string, (...args: unknown[]) => unknown>;
 
-function createMethodProxy(invoke: (method: string, args: unknown[]) => unknown): unknown {
+/** An object on which every method call goes to `invoke`. */
+export function createMethodProxy(invoke: (method: string, args: unknown[]) => unknown): unknown {
   return new Proxy(
     {},
     {

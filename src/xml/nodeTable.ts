@@ -27,7 +27,10 @@ const MIN_CAPACITY = 16;
  */
 export class NodeTable {
   readonly text: string;
-  readonly names: XmlName[] = [];
+  /** The first is the name of every node that has none. */
+  readonly names: XmlName[] = [
+    { id: 0, qualifiedName: '', prefix: '', localName: '', namespaceUri: '' },
+  ];
   rootElement = NO_NODE;
   doctypeRange: TextRange | null = null;
   /** The DTD's NDATA entities, which xs:ENTITY values name. */
@@ -191,9 +194,17 @@ export class NodeTable {
     return this.nodes.entityFlags[node] === 1;
   }
 
+  /** The last node that starts before `offset`, or else the document node. */
+  findLastNodeBefore(offset: number): number {
+    return Math.max(
+      DOCUMENT_NODE,
+      findLastIndexAtMost(this.nodes.starts, offset - 1, this.nodeCount),
+    );
+  }
+
   /** The innermost node whose range contains `offset`. */
   findNodeAt(offset: number): number {
-    let node = findLastIndexAtMost(this.nodes.starts, offset, this.nodeCount);
+    let node = this.findLastNodeBefore(offset + 1);
     while (node !== DOCUMENT_NODE && this.getEnd(node) <= offset) node = this.getParent(node);
     return node;
   }

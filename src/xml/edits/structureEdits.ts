@@ -59,10 +59,15 @@ export function insertSibling(
 }
 
 /** Replaces the content of `element`, giving an empty-element tag an end tag. */
-export function replaceContent(table: NodeTable, element: number, markup: string): TextChange {
+export function replaceContent(
+  table: NodeTable,
+  element: number,
+  markup: string,
+  endTagName: string = table.getName(element).qualifiedName,
+): TextChange {
   const content = table.getContentRange(element);
   if (content) return { from: content.start, to: content.end, insert: markup };
-  const insert = `>${markup}</${table.getName(element).qualifiedName}>`;
+  const insert = `>${markup}</${endTagName}>`;
   return { from: table.getAttributeListEnd(element), to: table.getEnd(element), insert };
 }
 

@@ -3,6 +3,12 @@ import { doesLabelMatch, isUtf16, resolveEncoding } from './labels';
 
 export type LineEnding = '\n' | '\r\n' | '\r';
 
+export const LINE_ENDING_NAMES: Record<LineEnding, string> = {
+  '\n': 'LF',
+  '\r\n': 'CRLF',
+  '\r': 'CR',
+};
+
 /** How a document's text maps to the bytes of its file. */
 export interface FileFormat {
   /** A result of `resolveEncoding`. */

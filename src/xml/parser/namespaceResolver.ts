@@ -44,14 +44,6 @@ export class NamespaceResolver {
   constructor(private readonly context: ParserContext) {
     this.getBinding('').namespace = this.noNamespace;
     this.getBinding('xml').namespace = this.internNamespace(XML_NAMESPACE);
-    // Id 0 is the name of every node that has none.
-    context.table.names.push({
-      id: 0,
-      qualifiedName: '',
-      prefix: '',
-      localName: '',
-      namespaceUri: '',
-    });
   }
 
   /** Binds the prefix that `attribute` declares, until `element` ends. */
