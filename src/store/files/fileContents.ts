@@ -1,0 +1,58 @@
+import { crc32 } from '@exodus/bytes/crc.js';
+import { decodeDocument, DecodeError } from '../../xml/encoding/decodeDocument';
+import { measureDocument } from '../../xml/encoding/documentSize';
+import { MAX_DOCUMENT_BYTES } from '../../xml/limits';
+import { formatMegabytes } from '../../xml/quantities';
+import { createText } from '../document/appliedEdit';
+import type { DocumentContents } from '../document/documentSlice';
+import { SIZE_LIMIT_SENTENCE } from '../document/sizeLimit';
+
+/** Refuses a file by the size that its provider reports, before any of it is read. */
+export function checkReportedSize(sizeBytes: number | null): void {
+  if (sizeBytes === null || sizeBytes <= MAX_DOCUMENT_BYTES) return;
+  throw new Error(`This file is ${formatMegabytes(sizeBytes)}. ${SIZE_LIMIT_SENTENCE}`);
+}
+
+/** @throws an Error with a message for the user if the bytes cannot be opened. */
+export function decodeFile(fileBytes: Uint8Array, forcedEncoding?: string): DocumentContents {
+  if (fileBytes.length > MAX_DOCUMENT_BYTES)
+    throw new Error(`This file is too large. ${SIZE_LIMIT_SENTENCE}`);
+  const decoded = decodeDocument(fileBytes, forcedEncoding);
+  const { fileFormat, hasMixedLineEndings } = decoded;
+  const sizeBytes = hasMixedLineEndings
+    ? measureDocument(decoded.text, fileFormat)
+    : fileBytes.length;
+  const text = createText(decoded.text);
+  return { text, savedText: text, fileFormat, sizeBytes, fileBytes, hasMixedLineEndings };
+}
+
+export function isEncodingError(error: unknown): boolean {
+  return error instanceof DecodeError && error.reason === 'encoding';
+}
+
+/** Decodes a file that may need the encoding which the user chose for it with "Open as…". */
+export function decodeKnownFile(
+  fileBytes: Uint8Array,
+  chosenEncoding: string | undefined,
+): DocumentContents {
+  try {
+    return decodeFile(fileBytes);
+  } catch (error) {
+    if (chosenEncoding === undefined || !isEncodingError(error)) throw error;
+    return decodeFile(fileBytes, chosenEncoding);
+  }
+}
+
+export function areBytesEqual(left: Uint8Array, right: Uint8Array): boolean {
+  if (left.length !== right.length) return false;
+  for (let index = 0; index < left.length; index++) if (left[index] !== right[index]) return false;
+  return true;
+}
+
+const checksums = new WeakMap<Uint8Array, number>();
+
+export function getChecksum(bytes: Uint8Array): number {
+  const checksum = checksums.get(bytes) ?? crc32(bytes);
+  checksums.set(bytes, checksum);
+  return checksum;
+}

@@ -1,0 +1,26 @@
+import type { TextRange } from '../../xml/textChange';
+import { selectionChanged } from '../document/documentSlice';
+import type { AppThunk } from '../types';
+import { sheetChanged, type SheetName } from './viewSlice';
+
+export function openSheet(sheet: SheetName): AppThunk {
+  return (dispatch, _getState, { editor }) => {
+    editor.setFocus(false);
+    dispatch(sheetChanged(sheet));
+  };
+}
+
+export function selectInSource({ start, end }: TextRange): AppThunk {
+  return (dispatch, getState, { editor }) => {
+    dispatch(selectionChanged({ start, end }));
+    editor.page?.selectRange(getState().document.version, { start, end });
+  };
+}
+
+export function showInSource(range: TextRange): AppThunk {
+  return (dispatch, _getState, { navigator }) => {
+    dispatch(sheetChanged(null));
+    navigator.showDocument('Source');
+    dispatch(selectInSource(range));
+  };
+}
