@@ -9,6 +9,8 @@ export const CARD_RADIUS = 16;
 export const SHEET_RADIUS = 28;
 /** The widest that a column of cards or a sheet becomes. */
 export const MAX_CONTENT_WIDTH = 640;
+/** Text in a bar grows less than content does, as in the system's own bars. */
+export const MAX_BAR_FONT_SCALE = 1.4;
 
 export const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });
 

@@ -1,0 +1,4 @@
+import { createBrowserPlatform } from './browserPlatform';
+import { startApp } from './startApp';
+
+startApp(createBrowserPlatform());

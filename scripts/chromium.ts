@@ -1,0 +1,28 @@
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const COMMAND_NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+  'chrome',
+];
+
+export const PHONE_CONTEXT: BrowserContextOptions = {
+  viewport: { width: 360, height: 740 },
+  hasTouch: true,
+  isMobile: true,
+};
+
+/** Launches the Chromium that CHROMIUM_PATH names, or else the first one on PATH. */
+export function getChromiumOptions(extraArguments: string[] = []): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    COMMAND_NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath)
+    throw new Error(
+      'Chromium was not found on PATH. Install it, or set CHROMIUM_PATH to its executable.',
+    );
+  return { executablePath, args: ['--disable-quic', ...extraArguments] };
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { toastDismissed } from '../../store/feedback/feedbackSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { MAX_CONTENT_WIDTH } from '../../ui/theme';
+
+const MIN_DURATION_MS = 3000;
+const READING_MS_PER_CHARACTER = 50;
+
+export function Toast(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const toast = useAppSelector(state => state.feedback.toast);
+  if (!toast) return null;
+  return (
+    <Snackbar
+      key={toast.id}
+      testID="toast"
+      visible
+      duration={MIN_DURATION_MS + toast.message.length * READING_MS_PER_CHARACTER}
+      onDismiss={() => dispatch(toastDismissed())}
+      wrapperStyle={styles.wrapper}
+    >
+      {toast.message}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Clears the document's toolbar and status bar.
+  wrapper: { bottom: 72, alignSelf: 'center', maxWidth: MAX_CONTENT_WIDTH },
+});

@@ -1,0 +1,118 @@
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { type ListRenderItemInfo, View, VirtualizedList } from 'react-native';
+import type { RowPage } from '../../engine/rowPage';
+import { commonStyles } from '../commonStyles';
+import { useAsyncResult } from '../useAsyncResult';
+import { FastScroller } from './FastScroller';
+import { clampNumber, useScrollWindow } from './useScrollWindow';
+
+/** Rows are loaded from one block before the viewport's to two blocks after it. */
+const BLOCK_ROW_COUNT = 40;
+const MIN_FAST_SCROLL_ROW_COUNT = 300;
+
+export type RowLoader<Row> = (firstRow: number, rowCount: number) => Promise<RowPage<Row>>;
+
+interface PagedListProps<Row> {
+  readonly testID: string;
+  readonly rowHeight: number;
+  /** Memoized. A new one reloads the rows; null keeps the old ones showing. */
+  readonly loadRows: RowLoader<Row> | null;
+  /** Memoized. */
+  readonly renderRow: (row: Row) => ReactElement;
+  /** Each new object scrolls once to its row, after `loadRows` has answered. */
+  readonly scrollRequest?: { readonly rowIndex: number } | null;
+  /** Wraps the rows, for example in a horizontal scroll view. */
+  readonly renderContainer?: (list: ReactElement) => ReactElement;
+}
+
+/** A list of equally tall rows that stay in the engine. Only those near the viewport are loaded. */
+export function PagedList<Row>(props: PagedListProps<Row>): ReactElement {
+  const { testID, rowHeight, loadRows, renderRow, scrollRequest, renderContainer } = props;
+  const [topRow, setTopRow] = useState(0);
+  const [height, setHeight] = useState(0);
+  const firstRow = Math.max(0, Math.floor(topRow / BLOCK_ROW_COUNT) - 1) * BLOCK_ROW_COUNT;
+  const loadPage = useMemo(
+    () =>
+      loadRows &&
+      (async () => ({ ...(await loadRows(firstRow, 4 * BLOCK_ROW_COUNT)), firstRow, loadRows })),
+    [loadRows, firstRow],
+  );
+  const { value: page } = useAsyncResult(loadPage);
+  const totalCount = page?.totalCount ?? 0;
+  const isCurrent = page?.loadRows === loadRows;
+  const maxTopRow = Math.max(0, totalCount - height / rowHeight);
+  const {
+    listRef,
+    windowStart,
+    windowRowCount,
+    scrollToRow,
+    handleScroll,
+    handleContentSizeChange,
+  } = useScrollWindow(totalCount, rowHeight, row => setTopRow(Math.ceil(row)));
+
+  const handledRequest = useRef(scrollRequest);
+  const revealRow = useEffectEvent((rowIndex: number) => {
+    const visibleRowCount = height / rowHeight;
+    const isVisible =
+      topRow <= maxTopRow + 1 && rowIndex >= topRow && rowIndex < topRow + visibleRowCount - 2;
+    if (!isVisible) scrollToRow(clampNumber(rowIndex - visibleRowCount / 3, 0, maxTopRow));
+  });
+  useEffect(() => {
+    if (!isCurrent || !scrollRequest || handledRequest.current === scrollRequest) return;
+    handledRequest.current = scrollRequest;
+    revealRow(scrollRequest.rowIndex);
+  }, [isCurrent, scrollRequest]);
+
+  const renderItem = useCallback(
+    ({ item: rowIndex }: ListRenderItemInfo<number>) => {
+      const row = page?.rows[rowIndex - page.firstRow];
+      return <View style={{ height: rowHeight }}>{row !== undefined && renderRow(row)}</View>;
+    },
+    [page, renderRow, rowHeight],
+  );
+
+  const list = (
+    <VirtualizedList
+      ref={listRef}
+      testID={testID}
+      data={windowRowCount}
+      getItemCount={() => windowRowCount}
+      getItem={(_data, index) => windowStart + index}
+      getItemLayout={(_data, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+      keyExtractor={String}
+      renderItem={renderItem}
+      onScroll={handleScroll}
+      onContentSizeChange={handleContentSizeChange}
+      // A list on a covered screen can report no height.
+      onLayout={({ nativeEvent }) =>
+        nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height)
+      }
+      scrollEventThrottle={32}
+      windowSize={3}
+      initialNumToRender={14}
+      maxToRenderPerBatch={14}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+  return (
+    // Rows of an older version hold offsets that no longer apply, so they take no taps.
+    <View style={[commonStyles.fill, !isCurrent && commonStyles.untouchable]}>
+      {renderContainer ? renderContainer(list) : list}
+      {totalCount >= MIN_FAST_SCROLL_ROW_COUNT && (
+        <FastScroller
+          position={Math.min(1, topRow / maxTopRow)}
+          trackHeight={height}
+          onChange={position => scrollToRow(position * maxTopRow)}
+        />
+      )}
+    </View>
+  );
+}
