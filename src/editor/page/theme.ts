@@ -3,6 +3,8 @@ import { EditorView } from '@codemirror/view';
 import type { EditorColors, EditorOptions } from '../protocol';
 import { lineWrapping } from './lineWrapping';
 
+export const LINE_PADDING = '0 6px 0 calc(8px + var(--hanging-indent, 0px))';
+
 /** A CSS value for one of the app's colours. */
 export function getColor(name: keyof EditorColors): string {
   return `var(--${name})`;
@@ -22,7 +24,7 @@ export const sourceTheme = EditorView.theme({
     WebkitTextSizeAdjust: '100%',
   },
   '.cm-content': { padding: '6px 0 24px', caretColor: getColor('cursor') },
-  '.cm-line': { padding: '0 6px 0 calc(8px + var(--hanging-indent, 0px))' },
+  '.cm-line': { padding: LINE_PADDING },
   '.cm-content ::selection': { backgroundColor: getColor('selection') },
   '.cm-gutters': {
     border: 'none',

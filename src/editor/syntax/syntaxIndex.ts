@@ -5,6 +5,7 @@ import {
   TokenizerMode,
   type TokenizerState,
 } from '../../xml/tokenizer/tokenizer';
+import { findFirstIndex } from '../binarySearch';
 import { type Chunk, type ChunkSummary, splitIntoChunks, updateChunks } from './chunks';
 import { isTag, pairTags, type Token } from './tokens';
 
@@ -101,14 +102,7 @@ export class SyntaxIndex {
 
   /** The chunk with the character at `offset`. At the end of the text, the number of chunks. */
   private findChunkIndex(offset: number): number {
-    let low = 0;
-    let high = this.chunks.length;
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (this.chunks[middle].end <= offset) low = middle + 1;
-      else high = middle;
-    }
-    return low;
+    return findFirstIndex(this.chunks, ({ end }) => end > offset);
   }
 
   private createTokenizer(index: number, end = this.chunks[index].end): Tokenizer {

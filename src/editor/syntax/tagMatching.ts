@@ -17,15 +17,22 @@ function* filterUnpaired(
   }
 }
 
-/** The start tag of the innermost element that is open at `offset`, optionally of one name. */
-export function findOpenTag(index: SyntaxIndex, offset: number, tagName?: string): Token | null {
-  const openTags = filterUnpaired(index.iterateTagsBefore(offset), opensElement, tagName);
-  return openTags.next().value ?? null;
+/** The start tag of the innermost element that is open at `offset`. */
+export function findOpenTag(index: SyntaxIndex, offset: number): Token | null {
+  return filterUnpaired(index.iterateTagsBefore(offset), opensElement).next().value ?? null;
+}
+
+function findStartTag(index: SyntaxIndex, { start, end, tagName }: Token): Token | null {
+  // A missing tag close has no length, so one that precedes this tag can share its start.
+  const tags = index.iterateTagsBefore(end);
+  const startsWithOwnTag = start < end;
+  if (startsWithOwnTag) tags.next();
+  return filterUnpaired(tags, opensElement, tagName).next().value ?? null;
 }
 
 /** The other end of the element that `tag` opens or closes. */
 export function findPartnerTag(index: SyntaxIndex, tag: Token): Token | null {
-  if (closesElement(tag)) return findOpenTag(index, tag.start, tag.tagName);
+  if (closesElement(tag)) return findStartTag(index, tag);
   const closingTags = filterUnpaired(index.iterateTagsAfter(tag.end), closesElement, tag.tagName);
   return closingTags.next().value ?? null;
 }

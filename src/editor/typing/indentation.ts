@@ -6,16 +6,8 @@ import type { EditorTarget } from '../documentSync';
 import { syntaxIndexField } from '../syntax/syntaxIndex';
 import { findOpenTag } from '../syntax/tagMatching';
 import { clearAutoInsertion, getAutoInsertion, recordAutoInsertion } from './autoInsertions';
-import { type Keystroke, readTextAfter } from './keystroke';
+import { type Keystroke, readTextAfter, readTextBefore } from './keystroke';
 import { minimizeChange } from './minimalChange';
-
-/** Where added whitespace would become a part of the user's data. */
-const VERBATIM_MODES = [
-  TokenizerMode.AttributeValue,
-  TokenizerMode.Cdata,
-  TokenizerMode.Instruction,
-  TokenizerMode.Literal,
-];
 
 interface LineBreakLayout {
   readonly indentation: string;
@@ -57,10 +49,11 @@ function findLogicalLineStart(state: EditorState, offset: number): number {
 function getLineBreakLayout(state: EditorState): LineBreakLayout {
   const { from, to } = state.selection.main;
   const index = state.field(syntaxIndexField);
-  const { mode } = index.getStateAt(from);
-  if (VERBATIM_MODES.includes(mode)) return { indentation: '' };
+  const { mode, isInSubset } = index.getStateAt(from);
+  const isInContent = mode === TokenizerMode.Content && !isInSubset;
+  // In a value, a comment or CDATA, the added whitespace would become a part of the user's data.
+  if (!isInContent && mode !== TokenizerMode.StartTag) return { indentation: '' };
 
-  const isInContent = mode === TokenizerMode.Content;
   const lineStart = isInContent ? findLogicalLineStart(state, from) : state.doc.lineAt(from).from;
   const indentation = getLineIndentation(state, Math.min(from, state.doc.lineAt(lineStart).to));
   const openTag = findOpenTag(index, from);
@@ -70,6 +63,8 @@ function getLineBreakLayout(state: EditorState): LineBreakLayout {
   if (openTag.start < lineStart) {
     return { indentation: precedesEndTag ? getLineIndentation(state, openTag.start) : indentation };
   }
+  const continuesValue = isInContent && !readTextBefore(state, from).trimEnd().endsWith('>');
+  if (continuesValue) return { indentation: '' };
   return {
     indentation: getChildIndentation(state, to, indentation),
     endTagIndentation: precedesEndTag ? indentation : undefined,
