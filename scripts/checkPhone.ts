@@ -4,11 +4,13 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import ts from 'typescript';
 
 const SYSTEMS = ['android', 'ios'] as const;
 const OUTPUT_DIRECTORY = 'build/phone';
 const DEVELOPMENT_DIRECTORIES = ['dev', 'test'];
 const EXPECTED_ANDROID_PERMISSIONS = ['ACCESS_NETWORK_STATE', 'INTERNET'];
+const NON_HERMES_GLOBALS = ['Buffer', 'TextDecoder', 'crypto', 'document', 'structuredClone'];
 
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -39,6 +41,7 @@ function buildBundle(system: System, bundlePath: string, sourceMapPath: string):
     // Gradle and Xcode also leave minification to hermesc.
     '--minify=false',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, `${system}-assets`)}`,
     `--sourcemap-output=${sourceMapPath}`,
   );
 }
@@ -121,11 +124,28 @@ function checkCodegen(): void {
   console.log('codegen: FileAccess is registered on both systems');
 }
 
+/** One `/// <reference>` in a dependency's types can add the DOM or Node globals to the program. */
+function checkHermesTypes(): void {
+  const configFile = ts.readJsonConfigFile('tsconfig.json', name => readFileSync(name, 'utf8'));
+  const { fileNames, options } = ts.parseJsonSourceFileConfigFileContent(
+    configFile,
+    ts.sys,
+    process.cwd(),
+  );
+  const checker = ts.createProgram(fileNames, options).getTypeChecker();
+  const declaredNames = NON_HERMES_GLOBALS.filter(name =>
+    checker.resolveName(name, undefined, ts.SymbolFlags.Value, false),
+  );
+  assert.ok(declaredNames.length === 0, `tsconfig.json declares ${declaredNames.join(', ')}`);
+  console.log('types: no DOM or Node globals in Hermes code');
+}
+
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 const { dependencies } = JSON.parse(runReactNative('config')) as {
   dependencies: Record<string, AutolinkedLibrary>;
 };
+checkHermesTypes();
 checkAutolinking(Object.values(dependencies));
 checkAndroidPermissions(Object.values(dependencies));
 checkCodegen();
