@@ -97,9 +97,10 @@ describe('pickFile', () => {
 });
 
 describe('pickFiles', () => {
-  it('returns a readable handle for each file', async () => {
+  it('returns handles that are readable after a restart', async () => {
     device.dialogSelection = [addUserFile('a.xsd', '<a/>'), addUserFile('b.xsd', '<b/>')];
     const handles = await userFiles.pickFiles();
+    userFiles = restartUserFiles();
     const texts = await Promise.all(handles.map(handle => readText(userFiles, handle)));
     expect(texts).toEqual(['<a/>', '<b/>']);
   });
@@ -109,10 +110,12 @@ describe('pickFiles', () => {
   });
 
   describeOn('android', () => {
-    it('persists no grant', async () => {
-      const file = selectUserFile('a.xsd', '<a/>');
+    it('persists no grant for a selection that would evict the recent files', async () => {
+      device.dialogSelection = Array.from({ length: 65 }, (_, index) =>
+        addUserFile(`${index}.xsd`, ''),
+      );
       await userFiles.pickFiles();
-      expect(file.grant).toBe('temporary');
+      expect(device.userFiles.filter(file => file.grant === 'persistent')).toEqual([]);
     });
   });
 });

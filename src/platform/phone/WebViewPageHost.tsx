@@ -67,6 +67,8 @@ export function WebViewPageHost({
         nestedScrollEnabled
         overScrollMode="never"
         setBuiltInZoomControls={false}
+        // The app passes a font size that is already scaled, which Android would scale again.
+        textZoom={100}
       />
     </View>
   );

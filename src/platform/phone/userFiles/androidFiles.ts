@@ -16,6 +16,12 @@ const MIME_TYPES: Record<FileFilter, string[]> = {
 };
 
 /**
+ * Android keeps 128 grants per app (512 since Android 11) and evicts the oldest, so a larger
+ * selection would revoke the recent files. It stays readable until the activity finishes.
+ */
+const MAX_PERSISTED_SELECTION_COUNT = 64;
+
+/**
  * Persists as much of the grant as the provider offers. The picker's `requestLongTermAccess` has
  * no read-only retry. A grant that is not persistable still lasts until the activity finishes.
  */
@@ -36,9 +42,11 @@ async function pickFile(filter: FileFilter): Promise<FileHandle> {
   return createFileHandle(file);
 }
 
-/** Persists nothing: Android caps persisted grants, and a schema set would evict recent files. */
 async function pickFiles(): Promise<FileHandle[]> {
   const files = await pick({ mode: 'open', allowMultiSelection: true });
+  if (files.length <= MAX_PERSISTED_SELECTION_COUNT) {
+    await Promise.all(files.map(file => persistGrant(file.uri)));
+  }
   return files.map(createFileHandle);
 }
 
