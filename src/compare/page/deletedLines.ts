@@ -87,7 +87,9 @@ class MoreLinesWidget extends WidgetType {
     const button = document.createElement('button');
     button.className = 'xml-more-lines';
     button.textContent = `${this.lineCount} more deleted lines`;
-    button.addEventListener('click', () => view.dispatch({ effects: showMoreLines.of(this) }));
+    button.addEventListener('click', () => {
+      view.dispatch({ effects: [showMoreLines.of(this), view.scrollSnapshot()] });
+    });
     return button;
   }
 }

@@ -25,6 +25,7 @@ import type { EditorApi, EditorCommand, EditorEvents } from '../protocol';
 import { insertIndentation } from '../typing/indentation';
 import { toggleComment } from '../typing/toggleComment';
 import { typeText, typingAids } from '../typing/typingAids';
+import { backgroundIndexing } from './backgroundIndexing';
 import { folding } from './folding';
 import { inactiveSelection } from './inactiveSelection';
 import { issueMarkers, replaceIssueMarkers } from './issueMarkers';
@@ -59,6 +60,7 @@ const activeLine: Extension = [
 function createEditorExtensions(events: EditorEvents): Extension {
   return [
     createSourceDisplay('XML source'),
+    backgroundIndexing,
     typingAids,
     keyboardInput,
     createShortcuts(shortcut => events.onShortcut(shortcut)),

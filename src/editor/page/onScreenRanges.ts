@@ -26,6 +26,10 @@ const measuredRangesField = StateField.define<readonly TextRange[]>({
   },
 });
 
+function isLongLine(line: BlockInfo): boolean {
+  return line.length > LINE_PREFIX_LENGTH;
+}
+
 function measureLine(view: EditorView, line: BlockInfo, screen: DOMRect): TextRange[] {
   const top = Math.max(screen.top, view.documentTop + line.top);
   const bottom = Math.min(screen.bottom, view.documentTop + line.bottom);
@@ -39,7 +43,7 @@ function measureLine(view: EditorView, line: BlockInfo, screen: DOMRect): TextRa
 function measureLongLines(view: EditorView): TextRange[] {
   const screen = view.scrollDOM.getBoundingClientRect();
   return view.viewportLineBlocks
-    .filter(line => line.length > LINE_PREFIX_LENGTH)
+    .filter(isLongLine)
     .flatMap(line => measureLine(view, line, screen));
 }
 
@@ -58,6 +62,7 @@ function storeRangesIfUncovered(view: EditorView, ranges: readonly TextRange[]):
 }
 
 function requestMeasurement(view: EditorView): void {
+  if (!view.viewportLineBlocks.some(isLongLine)) return;
   view.requestMeasure({
     key: measuredRangesField,
     read: measureLongLines,

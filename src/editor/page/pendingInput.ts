@@ -1,26 +1,30 @@
 import { type EditorView, ViewPlugin, type ViewUpdate } from '@codemirror/view';
 
-/** Ends the wait for an input event that leads to no transaction. */
+/** Ends the wait for an input event that leads to no transaction. Counts from the next frame. */
 const INPUT_TIMEOUT_MS = 100;
 
 class PendingInput {
   completion = Promise.resolve();
   private resolveCompletion: (() => void) | null = null;
+  private frameId = 0;
   private timeoutId = 0;
 
-  begin(): void {
+  beginWait(): void {
     if (this.resolveCompletion) return;
     this.completion = new Promise(resolve => (this.resolveCompletion = resolve));
-    this.timeoutId = window.setTimeout(() => this.finish(), INPUT_TIMEOUT_MS);
+    this.frameId = window.requestAnimationFrame(() => {
+      this.timeoutId = window.setTimeout(() => this.endWait(), INPUT_TIMEOUT_MS);
+    });
   }
 
   update({ docChanged, transactions }: ViewUpdate): void {
     if (docChanged || transactions.some(transaction => transaction.isUserEvent('input'))) {
-      this.finish();
+      this.endWait();
     }
   }
 
-  private finish(): void {
+  private endWait(): void {
+    window.cancelAnimationFrame(this.frameId);
     window.clearTimeout(this.timeoutId);
     this.resolveCompletion?.();
     this.resolveCompletion = null;
@@ -30,7 +34,7 @@ class PendingInput {
 export const pendingInput = ViewPlugin.fromClass(PendingInput, {
   eventObservers: {
     beforeinput() {
-      this.begin();
+      this.beginWait();
     },
   },
 });

@@ -65,6 +65,7 @@ export function createAppearance({
 /** Adds the element in which a view fills the page. The page itself never scrolls. */
 export function createPageContainer(): HTMLElement {
   const container = document.body.appendChild(document.createElement('div'));
-  container.style.cssText = 'position: fixed; inset: 0';
+  // CodeMirror postpones scrolling while it has no height. `max-height` extends that to no width.
+  container.style.cssText = 'position: fixed; inset: 0; max-height: 10000vw';
   return container;
 }

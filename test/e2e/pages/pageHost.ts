@@ -1,4 +1,5 @@
 import type { Frame, Page } from '@playwright/test';
+import axe from 'axe-core';
 import { createRpcEndpoint, READY_MESSAGE, type Remote } from '../../../src/bridge/rpc';
 import type { EditorOptions } from '../../../src/editor/protocol';
 
@@ -29,7 +30,11 @@ export const DEFAULT_OPTIONS: EditorOptions = {
   },
 };
 
-export interface HostedPage<Api> {
+/** Precedes the page's content security policy, which would block it. */
+const CHANNEL_SCRIPT =
+  "<script>ReactNativeWebView = { postMessage: text => parent.postMessage(text, '*') }</script>";
+
+interface HostedPage<Api> {
   readonly api: Remote<Api>;
   readonly frame: Frame;
 }
@@ -51,21 +56,30 @@ export async function hostPage<Api>(
   await page.exposeFunction('postToHost', (message: string) =>
     message === READY_MESSAGE ? resolveReady() : endpoint.receiveMessage(message),
   );
-  await page.addInitScript('window.ReactNativeWebView = { postMessage: text => postToHost(text) }');
   await page.setContent(`<!doctype html><html lang="en"><title>Host</title>
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <style>iframe { position: fixed; inset: 0; width: 100%; height: 100%; border: 0 }</style>
+    <script>addEventListener('message', event => postToHost(event.data))</script>
     <main><button>After the page</button></main>`);
-  await page.evaluate(srcdoc => {
-    const iframe = Object.assign(document.createElement('iframe'), { title: 'Page', srcdoc });
-    iframe.sandbox.add('allow-scripts');
-    document.querySelector('main')?.prepend(iframe);
-  }, html);
+  await page.evaluate(
+    srcdoc => {
+      const iframe = Object.assign(document.createElement('iframe'), { title: 'Page', srcdoc });
+      iframe.sandbox.add('allow-scripts');
+      document.querySelector('main')?.prepend(iframe);
+    },
+    html.replace('<head>', `<head>${CHANNEL_SCRIPT}`),
+  );
   await ready;
   return { api: endpoint.call, frame: getFrame() };
 }
 
-/** A pretty-printed document of about 105 bytes a record. */
+export async function findAccessibilityViolations(frame: Frame): Promise<axe.Result[]> {
+  await frame.evaluate(axe.source);
+  const { violations } = await frame.evaluate<axe.AxeResults>('axe.run()');
+  return violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+}
+
+/** A pretty-printed document of about 100 bytes a record. */
 export function createRecords(recordCount: number): string {
   const records = Array.from(
     { length: recordCount },
