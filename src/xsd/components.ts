@@ -79,6 +79,8 @@ export interface ComplexType extends AttributeSet, ContentType {
   readonly isAbstract: boolean;
   readonly block: readonly Derivation[];
   readonly final: readonly Derivation[];
+  /** True when `particle` only approximates the open content of XSD 1.1. */
+  readonly hasOpenContent: boolean;
   /** True when the definition is missing, broken or needs XSD 1.1, so that anything is accepted. */
   readonly isUnknown: boolean;
 }

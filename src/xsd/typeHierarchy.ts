@@ -28,6 +28,7 @@ export const ANY_TYPE: ComplexType = {
   valueType: null,
   particle: createSingleParticle(ANY_ELEMENTS),
   isMixed: true,
+  hasOpenContent: false,
   isUnknown: false,
 };
 

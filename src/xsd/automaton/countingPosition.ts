@@ -10,8 +10,9 @@ import {
 } from './particle';
 import { WorkBudget } from './workBudget';
 
-/** The cost of keying and storing a frame, relative to visiting a particle. */
-const OPERATIONS_PER_FRAME = 20;
+// The costs of visiting a leaf and of keying a frame, relative to comparing two frames.
+const OPERATIONS_PER_VISIT = 4;
+const OPERATIONS_PER_FRAME = 100;
 
 type FrameVisitor<Leaf> = (leaf: Leaf, frame: Frame<Leaf>) => void;
 
@@ -47,32 +48,49 @@ class CountingPosition<Leaf> implements MatchPosition<Leaf> {
   }
 
   isAccepting(): boolean {
-    return this.frames.some(frame => listRemainingParticles(frame).every(isEmptiable));
+    return this.frames.some(frame => visitFollowers(frame, ignoreFrame));
   }
 
   listNextLeaves(): Leaf[] {
     const leaves = new Set<Leaf>();
-    this.visitNextFrames(leaf => leaves.add(leaf));
+    for (const frame of this.frames) visitFollowers(frame, leaf => leaves.add(leaf));
     return [...leaves];
   }
 
   advance(matches: (leaf: Leaf) => boolean): MatchPosition<Leaf> | null {
-    const framesByPath = new Map<string, Frame<Leaf>[]>();
-    this.visitNextFrames((leaf, frame) => {
-      if (!matches(leaf)) return;
-      const path = getPathKey(frame);
-      framesByPath.set(path, this.addFrame(framesByPath.get(path) ?? [], frame));
-    });
-    if (framesByPath.size === 0) return null;
-    return new CountingPosition([...framesByPath.values()].flat(), this.budget);
+    const frames: Frame<Leaf>[] = [];
+    this.budget.startStep();
+    for (const previous of this.frames) {
+      visitFollowers(previous, (leaf, frame) => {
+        // One interpretation costs at most the size of the particle; only ambiguity is charged.
+        if (this.frames.length > 1) this.budget.spendOperations(OPERATIONS_PER_VISIT);
+        if (!matches(leaf)) return;
+        this.budget.spendOperations(OPERATIONS_PER_FRAME);
+        frames.push(frame);
+      });
+    }
+    if (frames.length === 0) return null;
+    return new CountingPosition(
+      frames.length > 1 ? this.reduceFrames(frames) : frames,
+      this.budget,
+    );
   }
 
   findShortestCompletion(): Leaf[] {
     return selectShortest(this.frames.map(listRemainingParticles).map(findShortestMatch));
   }
 
+  private reduceFrames(frames: readonly Frame<Leaf>[]): Frame<Leaf>[] {
+    const framesByPath = new Map<string, Frame<Leaf>[]>();
+    for (const frame of frames) {
+      const path = getPathKey(frame);
+      framesByPath.set(path, this.addFrame(framesByPath.get(path) ?? [], frame));
+    }
+    return [...framesByPath.values()].flat();
+  }
+
   private addFrame(frames: readonly Frame<Leaf>[], addedFrame: Frame<Leaf>): Frame<Leaf>[] {
-    this.budget.spendOperations(OPERATIONS_PER_FRAME + frames.length);
+    this.budget.spendOperations(frames.length);
     const result: Frame<Leaf>[] = [];
     let widestFrame = addedFrame;
     for (const frame of frames) {
@@ -83,30 +101,22 @@ class CountingPosition<Leaf> implements MatchPosition<Leaf> {
     result.push(widestFrame);
     return result;
   }
-
-  private visitNextFrames(visit: FrameVisitor<Leaf>): void {
-    this.budget.startStep();
-    // One interpretation costs at most the size of the particle; only ambiguity is charged.
-    const operationCount = this.frames.length > 1 ? 1 : 0;
-    for (const frame of this.frames) {
-      visitFollowers(frame, (leaf, nextFrame) => {
-        this.budget.spendOperations(operationCount);
-        visit(leaf, nextFrame);
-      });
-    }
-  }
 }
 
-function visitFollowers<Leaf>(leafFrame: Frame<Leaf>, visit: FrameVisitor<Leaf>): void {
+function ignoreFrame(): void {}
+
+/** Visits each leaf that can follow `leafFrame`, and returns whether the input can end instead. */
+function visitFollowers<Leaf>(leafFrame: Frame<Leaf>, visit: FrameVisitor<Leaf>): boolean {
   for (let frame: Frame<Leaf> | null = leafFrame; frame; frame = frame.parent) {
     startOccurrence(frame, visit);
-    if (frame.minRemaining > 0) return;
+    if (frame.minRemaining > 0) return false;
     const siblings = getSequenceSiblings(frame);
     for (let index = frame.index + 1; index < siblings.length; index++) {
       startOccurrence(createInitialFrame(siblings[index], index, frame.parent), visit);
-      if (!isEmptiable(siblings[index])) return;
+      if (!isEmptiable(siblings[index])) return false;
     }
   }
+  return true;
 }
 
 /** Visits each leaf that can begin one more occurrence of the particle of `previous`. */

@@ -24,7 +24,9 @@ export class StateCache<Leaf, State> {
     private readonly createState: (position: MatchPosition<Leaf>, isCached: boolean) => State,
   ) {}
 
-  getState(position: MatchPosition<Leaf>): State {
+  /** @param mayBeCached False after a transient state, where a look-up would be wasted. */
+  getState(position: MatchPosition<Leaf>, mayBeCached: boolean = true): State {
+    if (!mayBeCached) return this.createState(position, false);
     const key = position.getKey();
     const cachedState = this.states.get(key);
     if (cachedState) return cachedState;

@@ -1,5 +1,5 @@
 const MAX_BALANCE = 20_000_000;
-const ALLOWANCE_PER_STEP = 300;
+const ALLOWANCE_PER_STEP = 400;
 
 /** Matching was abandoned because too many interpretations of the input stayed open. */
 export class WorkLimitError extends Error {}

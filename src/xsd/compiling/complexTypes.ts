@@ -20,6 +20,7 @@ import type { CompileContext } from './compileContext';
 import { checkContentModel } from './constraints/contentModelConstraints';
 import { findRestrictionFault } from './constraints/typeRestriction';
 import { restrictSimpleType } from './facets';
+import { relaxForVersion11 } from './openTypes';
 import { compileParticle, createModelGroup } from './particles';
 
 export function compileComplexType(context: CompileContext, node: SchemaNode): ComplexType {
@@ -31,24 +32,17 @@ export function compileComplexType(context: CompileContext, node: SchemaNode): C
   const derivation = body.name === 'extension' ? 'extension' : 'restriction';
   checkNotFinal(body, base, derivation);
 
-  const baseAttributes = base.kind === 'complex' ? base : null;
+  const complexBase = base.kind === 'complex' ? base : null;
   const { attributeUses, attributeWildcard } =
-    derivation === 'restriction' && baseAttributes
-      ? compileRestrictedAttributeSet(context, body, baseAttributes)
-      : compileAttributeSet(context, body, baseAttributes);
+    derivation === 'restriction' && complexBase
+      ? compileRestrictedAttributeSet(context, body, complexBase)
+      : compileAttributeSet(context, body, complexBase);
   const isMixed = contentNode?.getBoolean('mixed') ?? node.getBoolean('mixed') ?? false;
   const content =
     contentNode?.name === 'simpleContent'
       ? compileSimpleContent(context, body, base)
       : compileComplexContent(context, body, base, isMixed);
-  if (
-    !content ||
-    node.isWidenedByVersion11 ||
-    body.isWidenedByVersion11 ||
-    node.root.isWidenedByVersion11
-  ) {
-    return { ...UNKNOWN_TYPE, name };
-  }
+  if (!content) return { ...UNKNOWN_TYPE, name };
 
   const type: ComplexType = {
     kind: 'complex',
@@ -64,10 +58,11 @@ export function compileComplexType(context: CompileContext, node: SchemaNode): C
     valueType: content.valueType,
     particle: content.particle,
     isMixed: content.isMixed,
+    hasOpenContent: false,
     isUnknown: false,
   };
-  context.deferCheck(() => checkComplexType(body, type, base));
-  return type;
+  if (!complexBase?.hasOpenContent) context.deferCheck(() => checkComplexType(body, type, base));
+  return relaxForVersion11(type, [node.root, node, body]);
 }
 
 function checkComplexType(body: SchemaNode, type: ComplexType, base: TypeDefinition): void {

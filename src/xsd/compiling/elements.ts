@@ -70,7 +70,7 @@ export function compileElementType(context: CompileContext, node: SchemaNode): T
     ? [context.getType(inlineNode)]
     : resolveTypes(context, node, 'type');
   checkNotationIsEnumerated(node, type);
-  return type.isUnknown || node.isWidenedByVersion11 ? UNKNOWN_TYPE : type;
+  return type.isUnknown || node.version11Constructs?.has('alternative') ? UNKNOWN_TYPE : type;
 }
 
 function findInheritedType(context: CompileContext, node: SchemaNode): TypeDefinition {

@@ -41,7 +41,10 @@ export class ReferenceResolver {
       );
     if (!definition) {
       this.undefinedReferenceCount++;
-      if (!this.recordMissingDocument(name.namespaceUri, referrer)) {
+      if (
+        !this.recordMissingDocument(name.namespaceUri, referrer) &&
+        !isDataSetReference(space, name, referrer)
+      ) {
         reportFault(
           `is not defined${name.namespaceUri && ` in ${describeNamespace(name.namespaceUri)}`}.${this.buildAdvice(space, name)}`,
         );
@@ -101,5 +104,16 @@ function isVisible({ document: owner }: SchemaNode, { document }: SchemaNode): b
     owner.targetNamespace === XML_NAMESPACE ||
     owner.source === document.source ||
     document.importedNamespaces.has(owner.targetNamespace)
+  );
+}
+
+/** The WSDL of a .NET service refers to the element xs:schema wherever it returns a DataSet. */
+function isDataSetReference(
+  space: SymbolSpace,
+  name: ExpandedName,
+  { root, table }: SchemaNode,
+): boolean {
+  return (
+    space === 'element' && name.namespaceUri === XSD_NAMESPACE && root.element !== table.rootElement
   );
 }

@@ -31,6 +31,12 @@ describe('one issue for each mistake in a sequence', () => {
     expect(await explainChildren(writeGroup('sequence', elements), childNames)).toEqual([expected]);
   });
 
+  it('sees two swapped members of a repeating group as one mistake', async () => {
+    expect(await explainChildren(writeGroup('sequence', 'a b', 'maxOccurs="9"'), 'b a')).toEqual([
+      '<b> is out of order in <r>. Move it after <a>.',
+    ]);
+  });
+
   it('gives five issues for five independent mistakes among siblings', async () => {
     const group = writeGroup('sequence', 'id status buyer seller price tax total date');
     expect(

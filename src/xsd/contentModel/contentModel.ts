@@ -14,6 +14,8 @@ import { type ExpandedName, findSimilarNames } from '../names';
 import { findMatchingLeaf, listConcreteElements, matchLeaf } from './leaves';
 
 const MAX_SUGGESTIONS = 3;
+/** With more distinct unknown names than this in one model, they are not typing mistakes. */
+const MAX_SPELLING_SEARCHES = 1000;
 
 export interface Transition {
   /** The declaration or wildcard that takes the element. */
@@ -31,7 +33,7 @@ export class ContentModel {
   hasExceededWorkLimit = false;
   private readonly leaves: readonly ContentLeaf[];
   private readonly leavesByName = new Map<ExpandedName, ContentLeaf | null>();
-  private concreteElements: ElementDeclaration[] | null = null;
+  private readonly similarElements = new Map<ExpandedName, ElementDeclaration[]>();
   private readonly states = new StateCache<ContentLeaf, ContentState>(
     (position, isCached) => new ContentState(this, position, isCached),
   );
@@ -51,8 +53,12 @@ export class ContentModel {
     return getOrInsert(this.leavesByName, name, () => findMatchingLeaf(this.leaves, name));
   }
 
-  listElements(): readonly ElementDeclaration[] {
-    return (this.concreteElements ??= listConcreteElements(this.leaves));
+  findSimilarElements(name: ExpandedName): readonly ElementDeclaration[] {
+    if (this.similarElements.size >= MAX_SPELLING_SEARCHES)
+      return this.similarElements.get(name) ?? [];
+    return getOrInsert(this.similarElements, name, () =>
+      findSimilarNames(name, listConcreteElements(this.leaves)),
+    );
   }
 
   computeNextState(
@@ -61,7 +67,7 @@ export class ContentModel {
   ): ContentState | null {
     try {
       const position = state.position.advance(matches);
-      return position && this.states.getState(position);
+      return position && this.states.getState(position, state.isCached);
     } catch (error) {
       if (!(error instanceof WorkLimitError)) throw error;
       this.hasExceededWorkLimit = true;
@@ -73,7 +79,6 @@ export class ContentModel {
 export class ContentState {
   readonly isAccepting: boolean;
   private readonly transitions = new Map<ExpandedName, Transition | null>();
-  private similarElements: Map<ExpandedName, ElementDeclaration[]> | null = null;
   private nextLeaves: readonly ContentLeaf[] | null = null;
   // In record-like documents a state nearly always sees the same name again.
   private lastName: ExpandedName | null = null;
@@ -82,7 +87,7 @@ export class ContentState {
   constructor(
     readonly model: ContentModel,
     readonly position: MatchPosition<ContentLeaf>,
-    private readonly isCached: boolean,
+    readonly isCached: boolean,
   ) {
     this.isAccepting = position.isAccepting();
   }
@@ -108,12 +113,9 @@ export class ContentState {
 
   /** The elements of the model that `name` may be a mistake for, preferably those allowed here. */
   findSimilarElements(name: ExpandedName): readonly ElementDeclaration[] {
-    this.similarElements ??= new Map();
-    return getOrInsert(this.similarElements, name, () => {
-      const elements = findSimilarNames(name, this.model.listElements());
-      const allowedElements = elements.filter(element => this.findTransition(element));
-      return (allowedElements.length > 0 ? allowedElements : elements).slice(0, MAX_SUGGESTIONS);
-    });
+    const elements = this.model.findSimilarElements(name);
+    const allowedElements = elements.filter(element => this.findTransition(element));
+    return (allowedElements.length > 0 ? allowedElements : elements).slice(0, MAX_SUGGESTIONS);
   }
 
   /** The state after an element that `leaf` takes. Null if `leaf` cannot come next. */

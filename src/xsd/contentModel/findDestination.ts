@@ -2,6 +2,7 @@ import type { ContentState } from './contentModel';
 import type { ChildrenMatch } from './matchChildren';
 
 const MAX_TRIED_DESTINATIONS = 20;
+const MAX_VERIFIED_CHILDREN = 1000;
 
 /** The index of the child before which the surplus child at `surplusIndex` would fit, or null. */
 export function findDestination(match: ChildrenMatch, surplusIndex: number): number | null {
@@ -26,7 +27,7 @@ function canContinue(
 ): boolean {
   let state = start;
   for (let index = startIndex; index < names.length; index++) {
-    if (state === states[index]) return true;
+    if (state === states[index] || index - startIndex === MAX_VERIFIED_CHILDREN) return true;
     const wasAccepted = states[index].findTransition(names[index])?.nextState === states[index + 1];
     if (!wasAccepted && states[index] === states[index + 1]) continue;
     const transition = state.findTransition(names[index]);

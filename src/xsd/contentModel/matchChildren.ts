@@ -128,7 +128,7 @@ class ChildrenMatcher {
     const isPreviousFaultless = index - 1 > (this.faults[this.faults.length - 1]?.index ?? -1);
     const bypass = isPreviousFaultless ? this.states[index - 1].findTransition(name) : null;
     const gapScore = this.scoreRepair(gap?.transition.nextState, index);
-    const skipScore = this.scoreRepair(state, index);
+    const skipScore = Math.max(this.scoreRepair(state, index), this.scoreSwap(index));
     const bypassScore = this.scoreRepair(bypass?.nextState, index);
     if (gap && gapScore >= Math.max(skipScore, bypassScore)) {
       this.addMissingFaults(index, gap.requirements);
@@ -140,6 +140,16 @@ class ChildrenMatcher {
     } else {
       this.skipChild(index, leaf);
     }
+  }
+
+  /** The score of exchanging the child at `index` with the next one. */
+  private scoreSwap(index: number): number {
+    if (index + 1 === this.names.length) return -1;
+    const stateAfterNext = this.states[index].findTransition(this.names[index + 1])?.nextState;
+    return this.scoreRepair(
+      stateAfterNext?.findTransition(this.names[index])?.nextState,
+      index + 1,
+    );
   }
 
   /**

@@ -44,13 +44,20 @@ function searchGap(start: ContentState, name: ExpandedName): Gap | null {
   // Breadth first: the loop also visits the entries that it adds.
   const pathsByState = new Map<ContentState, ContentLeaf[]>([[start, []]]);
   for (const [state, pathToState] of pathsByState) {
-    for (const leaf of state.listNextLeaves()) {
+    const leaves = new Set(state.listNextLeaves());
+    const [requiredLeaf] = state.position.findShortestCompletion();
+    for (const leaf of leaves) {
       const nextState = state.consumeLeaf(leaf);
       if (!nextState || pathsByState.has(nextState)) continue;
       const path = [...pathToState, leaf];
       const transition = nextState.findTransition(name);
       if (transition) return { requirements: listGapRequirements(start, path, name), transition };
-      if (pathsByState.size < MAX_SEARCHED_STATES) pathsByState.set(nextState, path);
+      // An optional element that opens up nothing new cannot be part of a shortest path.
+      const makesProgress =
+        leaf === requiredLeaf ||
+        nextState.listNextLeaves().some(next => next === leaf || !leaves.has(next));
+      if (makesProgress && pathsByState.size < MAX_SEARCHED_STATES)
+        pathsByState.set(nextState, path);
     }
   }
   return null;

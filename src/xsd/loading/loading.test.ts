@@ -137,6 +137,15 @@ describe('a WSDL', () => {
     ]);
   });
 
+  it('may refer to xs:schema without an import', async () => {
+    const schemaText = writeSchema(
+      writeRoot('<xs:sequence><xs:element ref="xs:schema"/></xs:sequence>'),
+    );
+    expect((await loadFiles({ 'service.wsdl': `<types>${schemaText}</types>` })).issues).toEqual(
+      [],
+    );
+  });
+
   it('has a summary for each schema', () => {
     expect(summarizeSchemas(parseXml(wsdl).table)).toEqual([
       {

@@ -27,8 +27,8 @@ export class SchemaNode implements Documented {
   readonly attributes: Partial<Record<string, string>> = {};
   /** Without annotations. */
   readonly children: SchemaNode[] = [];
-  /** True when an XSD 1.1 construct may allow content that the rest of this node forbids. */
-  isWidenedByVersion11 = false;
+  /** The names of the XSD 1.1 attributes and children that were left out. */
+  version11Constructs: Set<string> | null = null;
 
   constructor(
     readonly document: SchemaDocument,

@@ -45,11 +45,12 @@ it.each([
   expect(listCodes(schema, '<r a=""/>')).toEqual(isKept ? [] : ['unexpected-attribute']);
 });
 
-it('reports no false errors for open content', async () => {
+it('checks the declared children of a type with open content, and accepts others', async () => {
+  const sequence = '<xs:sequence><xs:element name="a" type="xs:int"/></xs:sequence>';
   const { schema } = await loadBody(
-    writeRoot(`<xs:openContent><xs:any/></xs:openContent>${writeGroup('sequence', 'a')}`),
+    writeRoot(`<xs:openContent><xs:any/></xs:openContent>${sequence}`),
   );
-  expect(listCodes(schema, writeChildren('x a'))).toEqual([]);
+  expect(listCodes(schema, writeChildren('x a'))).toEqual(['invalid-value']);
 });
 
 it('checks a type of XSD 1.1 as its base type', async () => {

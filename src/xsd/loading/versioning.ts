@@ -9,14 +9,6 @@ import type { SchemaNode } from './schemaNode';
 const VERSIONING_NAMESPACE = 'http://www.w3.org/2007/XMLSchema-versioning';
 const SUPPORTED_VERSION = 1;
 
-/** The constructs of XSD 1.1 that allow more than a reading without them would. */
-const WIDENING_CONSTRUCTS = [
-  'alternative',
-  'openContent',
-  'defaultOpenContent',
-  'defaultAttributes',
-];
-
 export const VERSION_11_ELEMENTS: ReadonlySet<string> = new Set([
   'alternative',
   'assert',
@@ -48,7 +40,7 @@ export const VERSION_11_TYPES: ReadonlyMap<string, string> = new Map([
 /** Warns at `node` of a construct that only XSD 1.1 has, which belongs to `owner`. */
 export function reportVersion11Construct(node: SchemaNode, construct: string, owner = node): void {
   node.document.usesVersion11 = true;
-  owner.isWidenedByVersion11 ||= WIDENING_CONSTRUCTS.includes(construct);
+  (owner.version11Constructs ??= new Set()).add(construct);
   node.reportFault('not-checked', `not checked: ${construct}`);
 }
 

@@ -73,7 +73,7 @@ export class Pattern {
 
   private computeTransition(state: PatternState, codePoint: number): PatternState | null {
     const position = state.position.advance(contains => contains(codePoint));
-    const nextState = position && this.states.getState(position);
+    const nextState = position && this.states.getState(position, state.isCached);
     if (!nextState || nextState.isCached) state.transitions[this.getClass(codePoint)] = nextState;
     return nextState;
   }
