@@ -6,9 +6,12 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@reduxjs',
   'birpc',
+  'character-entities',
   'immer',
+  'p-limit',
   'react-redux',
   'standard-navigation',
+  'yocto-queue',
 ];
 
 function createProject(system) {

@@ -1,5 +1,4 @@
-// Replaces Node's XMLHttpRequest, AbortController and URL with React Native's, before axios loads.
-import 'react-native/Libraries/Core/setUpXHR';
+import './support/hermesGlobals';
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import { createPhonePlatform } from '../../src/platform/phone/phonePlatform';
 
