@@ -4,7 +4,7 @@ import { Decoration, type DecorationSet, EditorView } from '@codemirror/view';
 /** A deeper hanging indent would leave too little of a phone's width. */
 const MAX_HANGING_COLUMNS = 8;
 /** Such a word would move down as a whole, and leave only the indentation on the first row. */
-const LONG_FIRST_WORD = /^[ \t]+\S{28}/;
+const LONG_FIRST_WORD = /^[ \t]+(?:(?!><)\S){28}/;
 
 /** The inline style that indents the wrapped rows of a line like its first row. */
 export function getWrappedLineStyle(lineText: string, tabSize: number): string {

@@ -5,7 +5,7 @@ import type { SyntaxIndex } from './syntaxIndex';
 
 export type SyntaxColor = keyof SyntaxColors;
 
-export interface ColoredRange extends TextRange {
+interface ColoredRange extends TextRange {
   readonly color: SyntaxColor;
 }
 

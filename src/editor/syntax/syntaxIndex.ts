@@ -21,6 +21,10 @@ function isSameState(first: TokenizerState, second: TokenizerState): boolean {
   );
 }
 
+function filterByName(tags: readonly Token[], tagName: string | undefined): Token[] {
+  return tags.filter(tag => tagName === undefined || tag.tagName === tagName);
+}
+
 function readTokens(
   tokenizer: Tokenizer,
   baseOffset: number,
@@ -79,24 +83,24 @@ export class SyntaxIndex {
     return tokens;
   }
 
-  /** The tags that start at or after `offset`. Omits pairs that lie within one later chunk. */
-  *iterateTagsAfter(offset: number): Generator<Token> {
+  /** The tags named `tagName` from `offset` on. Omits pairs that lie within one later chunk. */
+  *iterateTagsAfter(offset: number, tagName: string): Generator<Token> {
     const firstIndex = this.findChunkIndex(offset);
     if (firstIndex === this.chunks.length) return;
-    yield* this.getAllTags(firstIndex).filter(({ start }) => start >= offset);
+    yield* this.getAllTags(firstIndex, tagName).filter(({ start }) => start >= offset);
     for (let index = firstIndex + 1; index < this.chunks.length; index++) {
-      yield* this.getUnpairedTags(index);
+      yield* this.getUnpairedTags(index, tagName);
     }
   }
 
-  /** The tags that start before `offset`, nearest first. Omits pairs within one earlier chunk. */
-  *iterateTagsBefore(offset: number): Generator<Token> {
+  /** Like `iterateTagsAfter`, backwards from `offset`. Without `tagName`, tags of every name. */
+  *iterateTagsBefore(offset: number, tagName?: string): Generator<Token> {
     if (offset === 0) return;
     const firstIndex = this.findChunkIndex(offset - 1);
-    const nearestTags = this.getAllTags(firstIndex).filter(({ start }) => start < offset);
+    const nearestTags = this.getAllTags(firstIndex, tagName).filter(({ start }) => start < offset);
     yield* nearestTags.reverse();
     for (let index = firstIndex - 1; index >= 0; index--) {
-      yield* this.getUnpairedTags(index).reverse();
+      yield* this.getUnpairedTags(index, tagName).reverse();
     }
   }
 
@@ -110,14 +114,15 @@ export class SyntaxIndex {
     return new Tokenizer(chunkText, this.getEntryState(index));
   }
 
-  private getAllTags(index: number): Token[] {
-    return readTokens(this.createTokenizer(index), this.chunks[index].start, isTag);
+  private getAllTags(index: number, tagName?: string): Token[] {
+    const tags = readTokens(this.createTokenizer(index), this.chunks[index].start, isTag);
+    return filterByName(tags, tagName);
   }
 
-  private getUnpairedTags(index: number): Token[] {
+  private getUnpairedTags(index: number, tagName?: string): Token[] {
     const { start } = this.chunks[index];
-    const { unpairedTags } = this.getSummary(index);
-    return unpairedTags.map(tag => ({ ...tag, start: start + tag.start, end: start + tag.end }));
+    const tags = filterByName(this.getSummary(index).unpairedTags, tagName);
+    return tags.map(tag => ({ ...tag, start: start + tag.start, end: start + tag.end }));
   }
 
   private getEntryState(index: number): TokenizerState {

@@ -6,11 +6,9 @@ import { closesElement, opensElement, type Token } from './tokens';
 function* filterUnpaired(
   tags: Iterable<Token>,
   isOutward: (tag: Token) => boolean,
-  tagName?: string,
 ): Generator<Token, undefined> {
   const depthsByName = new Map<string, number>();
   for (const tag of tags) {
-    if (tagName !== undefined && tag.tagName !== tagName) continue;
     const depth = depthsByName.get(tag.tagName) ?? 0;
     if (isOutward(tag) && depth === 0) yield tag;
     else depthsByName.set(tag.tagName, depth + (isOutward(tag) ? -1 : 1));
@@ -24,16 +22,16 @@ export function findOpenTag(index: SyntaxIndex, offset: number): Token | null {
 
 function findStartTag(index: SyntaxIndex, { start, end, tagName }: Token): Token | null {
   // A missing tag close has no length, so one that precedes this tag can share its start.
-  const tags = index.iterateTagsBefore(end);
+  const tags = index.iterateTagsBefore(end, tagName);
   const startsWithOwnTag = start < end;
   if (startsWithOwnTag) tags.next();
-  return filterUnpaired(tags, opensElement, tagName).next().value ?? null;
+  return filterUnpaired(tags, opensElement).next().value ?? null;
 }
 
 /** The other end of the element that `tag` opens or closes. */
 export function findPartnerTag(index: SyntaxIndex, tag: Token): Token | null {
   if (closesElement(tag)) return findStartTag(index, tag);
-  const closingTags = filterUnpaired(index.iterateTagsAfter(tag.end), closesElement, tag.tagName);
+  const closingTags = filterUnpaired(index.iterateTagsAfter(tag.end, tag.tagName), closesElement);
   return closingTags.next().value ?? null;
 }
 
@@ -46,7 +44,7 @@ export function findTagAround(index: SyntaxIndex, offset: number): Token | null 
 
 /** True if the closing tags after `startTag` suffice only for its ancestors of the same name. */
 export function isEndTagMissing(index: SyntaxIndex, { end, tagName }: Token): boolean {
-  const openTags = [...filterUnpaired(index.iterateTagsBefore(end), opensElement, tagName)];
-  const closingTags = filterUnpaired(index.iterateTagsAfter(end), closesElement, tagName);
+  const openTags = [...filterUnpaired(index.iterateTagsBefore(end, tagName), opensElement)];
+  const closingTags = filterUnpaired(index.iterateTagsAfter(end, tagName), closesElement);
   return openTags.some(() => closingTags.next().done);
 }

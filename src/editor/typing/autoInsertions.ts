@@ -1,7 +1,7 @@
 import { type EditorState, MapMode, StateEffect, StateField } from '@codemirror/state';
 
 /** Text that an aid put before the cursor. The user may still type it, and it must not double. */
-export interface AutoInsertion {
+interface AutoInsertion {
   readonly kind: 'indentation' | 'openingQuote' | 'endTagCompletion';
   readonly from: number;
   readonly to: number;

@@ -99,5 +99,6 @@ export function typeOverCompletion(keystroke: Keystroke): TransactionSpec | null
     return { ...replaceCompletion(typedText), effects: clearAutoInsertion() };
   }
   if (text.startsWith(typedText)) return replaceCompletion(text, typedText.length);
-  return isInside ? replaceCompletion(text + typedText) : null;
+  const isSpaceAfterName = `${typedText.trimEnd()}>` === text;
+  return isInside || isSpaceAfterName ? replaceCompletion(text + typedText) : null;
 }

@@ -11,7 +11,7 @@ interface Element {
 }
 
 const name = fc.constantFrom('a', 'ab', 'b', 'x:item', 'é', '𐐀');
-const optionalSpace = fc.constantFrom('', '', '', ' ');
+const optionalSpace = fc.constantFrom('', '', '', ' ', ' \n ');
 const text = fc.string({
   unit: fc.constantFrom(...'ab =>/"\'-😀', '&amp;', 'a>'),
   maxLength: 5,

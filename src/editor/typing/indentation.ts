@@ -53,12 +53,11 @@ function getLineBreakLayout(state: EditorState): LineBreakLayout {
   const isInContent = mode === TokenizerMode.Content && !isInSubset;
   // In a value, a comment or CDATA, the added whitespace would become a part of the user's data.
   if (!isInContent && mode !== TokenizerMode.StartTag) return { indentation: '' };
+  const openTag = findOpenTag(index, from);
+  if (!openTag) return { indentation: '' };
 
   const lineStart = isInContent ? findLogicalLineStart(state, from) : state.doc.lineAt(from).from;
   const indentation = getLineIndentation(state, Math.min(from, state.doc.lineAt(lineStart).to));
-  const openTag = findOpenTag(index, from);
-  if (!openTag) return { indentation };
-
   const precedesEndTag = isInContent && state.sliceDoc(to, to + 2) === '</';
   if (openTag.start < lineStart) {
     return { indentation: precedesEndTag ? getLineIndentation(state, openTag.start) : indentation };
@@ -81,7 +80,7 @@ export function insertLineBreak(state: EditorState): TransactionSpec {
   return {
     changes: { from, to: selection.to, insert: `\n${indentation}${endTagBreak}` },
     selection: { anchor: from + 1 + indentation.length },
-    effects: recordAutoInsertion('indentation', from + 1, indentation),
+    effects: indentation === '' ? [] : recordAutoInsertion('indentation', from + 1, indentation),
   };
 }
 

@@ -62,13 +62,18 @@ describe('Enter', () => {
     ['puts the cursor between the tags', '  <a>|</a>', '\n', '  <a>\n    |\n  </a>'],
     ['keeps the indentation of a sibling', '<r>\n   <a/>|', '\n', '<r>\n   <a/>\n   |'],
     ["uses the first child's indentation", '<r>|\n\t<a/>', '\n', '<r>\n\t|\n\t<a/>'],
-    ['returns to the start of a long tag', ' <a\n    b="1"/>|', '\n', ' <a\n    b="1"/>\n |'],
+    [
+      'returns to the start of a long tag',
+      '<r>\n <a\n    b="1"/>|',
+      '\n',
+      '<r>\n <a\n    b="1"/>\n |',
+    ],
     ['aligns an end tag with its start tag', '<r>\n  <a/>|</r>', '\n', '<r>\n  <a/>\n|</r>'],
     ['adds nothing in front of the indentation', '<r>\n|  <a/>', '\n', '<r>\n\n|  <a/>'],
     ['leaves no whitespace on an empty line', '<r>|', '\n\n', '<r>\n\n  |'],
     ['does not indent in CDATA', '  <![CDATA[a|]]>', '\n', '  <![CDATA[a\n|]]>'],
     ['does not indent in a value', '  <a>x|</a>', '\n', '  <a>x\n|</a>'],
-    ['replaces the selection', '  <a/>|x|', '\n', '  <a/>\n  |'],
+    ['replaces the selection', '<r>\n  <a/>|x|', '\n', '<r>\n  <a/>\n  |'],
     ['gives way to typed indentation', '<r>|', '\n   ', '<r>\n   |'],
   ]);
 });

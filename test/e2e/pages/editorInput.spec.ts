@@ -77,6 +77,12 @@ test("the app's keys type with the aids and move the cursor", async ({ editor })
   await editor.expectText('<ab></ab>');
 });
 
+test('a tap places the cursor, and the app is told', async ({ editor }) => {
+  await editor.loadText('<a>\n</a>');
+  await editor.content.locator('.cm-line').first().click();
+  await expect.poll(() => editor.selection).toEqual({ start: 3, end: 3 });
+});
+
 test('hardware shortcuts are forwarded to the app', async ({ editor, page }) => {
   await editor.startEditing('');
   for (const key of ['z', 'Shift+Z', 's', 'Shift+S', 'f', 'Shift+F', 'g']) {
