@@ -13,8 +13,9 @@ export function qualifyName(
   const unprefixedNamespace = role === 'element' ? namespaces.get('') : '';
   if (name.namespaceUri === unprefixedNamespace) return name.localName;
   for (const [prefix, namespaceUri] of namespaces) {
-    if (prefix && namespaceUri && namespaceUri === name.namespaceUri)
+    if (prefix && namespaceUri && namespaceUri === name.namespaceUri) {
       return `${prefix}:${name.localName}`;
+    }
   }
   return null;
 }

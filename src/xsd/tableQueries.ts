@@ -4,15 +4,6 @@ import type { TextRange } from '../xml/textChange';
 import { collapseWhitespace } from './datatypes/whitespace';
 import type { ExpandedName } from './names';
 
-export function listChildElements(table: NodeTable, parent: number): number[] {
-  const elements: number[] = [];
-  const end = table.getSubtreeEnd(parent);
-  for (let child = parent + 1; child < end; child = table.getSubtreeEnd(child)) {
-    if (table.getKind(child) === NodeKind.Element) elements.push(child);
-  }
-  return elements;
-}
-
 /** The attributes of `element`, without namespace declarations. */
 export function listAttributes(table: NodeTable, element: number): number[] {
   const attributes: number[] = [];

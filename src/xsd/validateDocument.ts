@@ -62,8 +62,9 @@ function findRootLeaf(schema: Schema, table: NodeTable, root: number): ContentLe
 function findDeclaredDescendants({ table, rules }: ValidationContext, root: number): number[] {
   const elements: number[] = [];
   for (let node = root + 1; node < table.getSubtreeEnd(root); node++) {
-    if (table.getKind(node) !== NodeKind.Element || !rules.findGlobalElement(table.getName(node)))
+    if (table.getKind(node) !== NodeKind.Element || !rules.findGlobalElement(table.getName(node))) {
       continue;
+    }
     elements.push(node);
     node = table.getSubtreeEnd(node) - 1;
   }

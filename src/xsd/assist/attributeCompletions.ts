@@ -82,8 +82,9 @@ function findValueChoices(
   if (attributeName !== null) {
     const name = resolveQualifiedName(attributeName, prefix => prefix && lookupNamespace(prefix));
     if (!name) return [];
-    if (areNamesEqual(name, XSI_NIL))
+    if (areNamesEqual(name, XSI_NIL)) {
       return listValueChoices(getBuiltInType('boolean'), lookupNamespace);
+    }
     if (areNamesEqual(name, XSI_TYPE)) {
       const namespaces = table.getNamespacesInScope(element);
       return listInstanceTypes(schema, rule.declaration)
@@ -100,10 +101,12 @@ function findValueChoices(
 
 function listInstanceAttributes({ declaration, complexType }: ElementRule): AttributeUse[] {
   const uses: AttributeUse[] = [];
-  if (complexType?.isAbstract)
+  if (complexType?.isAbstract) {
     uses.push(createInstanceAttribute(XSI_TYPE, true, 'The type of this element.'));
-  if (declaration?.isNillable)
+  }
+  if (declaration?.isNillable) {
     uses.push(createInstanceAttribute(XSI_NIL, false, 'Whether this element has no value.'));
+  }
   return uses;
 }
 

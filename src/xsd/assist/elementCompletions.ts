@@ -130,8 +130,9 @@ function readReferenceDocumentation(
   { term, source }: ContentParticle,
   element: ElementDeclaration,
 ): string | null {
-  if (!(term instanceof Group))
+  if (!(term instanceof Group)) {
     return term === element ? (source?.readDocumentation() ?? null) : null;
+  }
   return (
     term.particles.map(particle => readReferenceDocumentation(particle, element)).find(Boolean) ??
     null

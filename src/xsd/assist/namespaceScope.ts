@@ -43,8 +43,9 @@ export class NamespaceScope {
   private declarePrefix(namespaceUri: string): string {
     const preferredPrefix = this.schema.prefixes.get(namespaceUri) ?? 'ns';
     let prefix = preferredPrefix;
-    for (let suffix = 2; this.namespaces.has(prefix); suffix++)
+    for (let suffix = 2; this.namespaces.has(prefix); suffix++) {
       prefix = `${preferredPrefix}${suffix}`;
+    }
     this.bindPrefix(prefix, namespaceUri);
     this.declarations.push({ name: `xmlns:${prefix}`, value: namespaceUri });
     return prefix;

@@ -99,8 +99,10 @@ it.each([
   ['drawing', DRAWING_SCHEMA, DRAWING_DOCUMENT],
 ])('removes its issue with each fix for a mutated %s', async (_name, schemaText, document) => {
   const { schema } = await loadFiles({ 'main.xsd': schemaText });
+  // What is expected in place of an element depends on its siblings, so advice is left out.
+  const removeAdvice = (message: string) => message.replace(/ Expected .*/, '');
   const countMessage = (text: string, message: string) =>
-    listMessages(schema, text).filter(each => each === message).length;
+    listMessages(schema, text).filter(each => removeAdvice(each) === removeAdvice(message)).length;
   fc.assert(
     fc.property(createMarkupMutations(document), text => {
       fc.pre(parseXml(text).diagnostics.length === 0);

@@ -5,7 +5,7 @@ import { NO_ATTRIBUTE, NO_NODE, type NodeTable } from '../../xml/nodeTable';
 import type { TextChange } from '../../xml/textChange';
 import type { Schema } from '../components';
 import type { ExpandedName } from '../names';
-import { formatTag, listChildElements } from '../tableQueries';
+import { formatTag } from '../tableQueries';
 import type { Repair } from '../validation/faults';
 import { NamespaceScope } from './namespaceScope';
 import { addDeclarations, createAttributeRenameFix, createElementRenameFix } from './renameFixes';
@@ -52,8 +52,9 @@ export function createQuickFixes(schema: Schema, table: NodeTable, repair: Repai
 
 /** What came from an entity or from the DTD is not in the text that a fix would change. */
 function isEditable(table: NodeTable, repair: Repair): boolean {
-  if ('attribute' in repair && repair.attribute !== NO_ATTRIBUTE)
+  if ('attribute' in repair && repair.attribute !== NO_ATTRIBUTE) {
     return table.isAttributeInText(repair.attribute);
+  }
   const isBeforeEntityContent =
     'nextSibling' in repair &&
     repair.nextSibling !== NO_NODE &&
@@ -98,7 +99,7 @@ function createMoveFix(
 
 /** The child element of `parent` before `nextSibling`, or its last one for NO_NODE. */
 function findPreviousElement(table: NodeTable, parent: number, nextSibling: number): number {
-  const children = listChildElements(table, parent);
+  const children = table.listChildElements(parent);
   return children[(nextSibling === NO_NODE ? children.length : children.indexOf(nextSibling)) - 1];
 }
 

@@ -85,8 +85,9 @@ export class ElementTemplate {
     const content = this.writeChildren(type, ancestorTypes) || formatText(getInitialValue(element));
     // Only now are the prefixes that the descendants need known.
     if (ancestorTypes.length === 0) attributes.unshift(...scope.declarations);
-    if (defaultNamespace !== outerDefaultNamespace)
+    if (defaultNamespace !== outerDefaultNamespace) {
       attributes.unshift({ name: 'xmlns', value: defaultNamespace });
+    }
     scope.defaultNamespace = outerDefaultNamespace;
     const startTag = `${name} ${formatAttributes(attributes)}`.trimEnd();
     const isAlwaysEmpty = type.kind === 'complex' && !type.particle && !type.valueType;

@@ -72,8 +72,9 @@ function replaceText(table: NodeTable, element: number, markup: string): TextCha
     const { start: from, end: to } = table.getRange(child);
     // The nodes of one entity reference share its range.
     const isNewRange = from >= (changes[changes.length - 1]?.to ?? 0);
-    if (table.isCharacterData(child) && isNewRange)
+    if (table.isCharacterData(child) && isNewRange) {
       changes.push({ from, to, insert: changes.length === 0 ? markup : '' });
+    }
   }
   const contentStart = table.getStart(firstChild);
   return changes.length > 0 ? changes : [{ from: contentStart, to: contentStart, insert: markup }];

@@ -146,8 +146,9 @@ function extendContent(
   content: ContentType,
 ): ContentType | null {
   if (!content.particle) return base;
-  if (base.valueType)
+  if (base.valueType) {
     return reportDerivationFault(body, base, 'elements cannot be added to simple content');
+  }
   if (!base.particle) return content;
   if (base.isMixed !== content.isMixed) {
     reportDerivationFault(body, base, 'either both types or neither must be mixed');

@@ -39,8 +39,9 @@ export function compileElement(context: CompileContext, node: SchemaNode): Eleme
     element.type = context.getElementType(node);
     checkElementValue(node, element);
   });
-  if (element.substitutionHeads.length > 0)
+  if (element.substitutionHeads.length > 0) {
     context.deferCheck(() => checkSubstitution(node, element));
+  }
   return element;
 }
 
@@ -94,8 +95,9 @@ function checkElementValue(node: SchemaNode, { type, valueConstraint }: ElementD
   if (!valueConstraint) return;
   const valueType = getValueType(type);
   if (valueType) return checkValueConstraint(node, valueType, valueConstraint);
-  if (type.kind === 'complex' && type.isMixed && type.particle && isEmptiable(type.particle))
+  if (type.kind === 'complex' && type.isMixed && type.particle && isEmptiable(type.particle)) {
     return;
+  }
   const message = 'Only an element that can hold text alone may have a default or fixed value.';
   node.reportFault('schema-invalid-declaration', message);
 }

@@ -146,8 +146,9 @@ function compileEnumeration(
   const enumeration = new Map<string, EnumerationValue>();
   for (const node of nodes) {
     if (checkFacetValue(node, base) && base.builtIn.name === 'NOTATION') {
-      for (const name of node.getReferences('value'))
+      for (const name of node.getReferences('value')) {
         context.findDefinition('notation', name, node, 'value');
+      }
     }
     const text = getFacetText(node);
     enumeration.set(getValueKey(base, text, node.lookupNamespace), { text, source: node });

@@ -87,8 +87,9 @@ export class ReferenceResolver {
       );
     }
     const homonym = names.find(({ localName }) => localName === name.localName);
-    if (homonym)
+    if (homonym) {
       return ` There is one in ${describeNamespace(homonym.namespaceUri)}: check the prefix.`;
+    }
     const candidates = names.filter(({ namespaceUri }) => namespaceUri === name.namespaceUri);
     return formatSuggestion(
       name.localName,

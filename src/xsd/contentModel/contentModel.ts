@@ -54,8 +54,9 @@ export class ContentModel {
   }
 
   findSimilarElements(name: ExpandedName): readonly ElementDeclaration[] {
-    if (this.similarElements.size >= MAX_SPELLING_SEARCHES)
+    if (this.similarElements.size >= MAX_SPELLING_SEARCHES) {
       return this.similarElements.get(name) ?? [];
+    }
     return getOrInsert(this.similarElements, name, () =>
       findSimilarNames(name, listConcreteElements(this.leaves)),
     );
@@ -78,7 +79,7 @@ export class ContentModel {
 
 export class ContentState {
   readonly isAccepting: boolean;
-  private readonly transitions = new Map<ExpandedName, Transition | null>();
+  private readonly transitions: Map<ExpandedName, Transition | null> | null;
   private nextLeaves: readonly ContentLeaf[] | null = null;
   // In record-like documents a state nearly always sees the same name again.
   private lastName: ExpandedName | null = null;
@@ -90,17 +91,18 @@ export class ContentState {
     readonly isCached: boolean,
   ) {
     this.isAccepting = position.isAccepting();
+    this.transitions = isCached ? new Map() : null;
   }
 
   /** Null when an element called `name` cannot come next. */
   findTransition(name: ExpandedName): Transition | null {
     if (name === this.lastName) return this.lastTransition;
-    let transition = this.transitions.get(name);
+    let transition = this.transitions?.get(name);
     if (transition === undefined) {
       transition = this.computeTransition(name);
       // A link to a transient state would keep the whole chain after it alive.
       if (transition && !transition.nextState.isCached) return transition;
-      this.transitions.set(name, transition);
+      this.transitions?.set(name, transition);
     }
     this.lastName = name;
     this.lastTransition = transition;

@@ -3,7 +3,10 @@ import type { ContentLeaf, ElementDeclaration } from '../components';
 import type { ExpandedName } from '../names';
 import type { ContentState, Transition } from './contentModel';
 import { listConcreteElements } from './leaves';
-import { findGap, listFinalRequirements, type Requirement } from './missingElements';
+import { findGap, type Gap, listFinalRequirements, type Requirement } from './missingElements';
+
+const LOOKAHEAD_COUNT = 6;
+const IMPOSSIBLE_COST = 1_000_000;
 
 /** `index` is that of a child, or the number of children for the end of the content. */
 export type ContentFault = MissingFault | MisnamedFault | SurplusFault;
@@ -104,13 +107,12 @@ class ChildrenMatcher {
     const state = this.states[index];
     const readings = candidates
       .map(leaf => {
-        const transition = state.findTransition(leaf);
-        const gap = transition ? { requirements: [], transition } : findGap(state, leaf);
-        return { leaf, gap, score: this.scoreRepair(gap?.transition.nextState, index) };
+        const gap = findGap(state, leaf);
+        return { leaf, gap, cost: this.estimateGapCost(gap, index) };
       })
-      .sort((left, right) => right.score - left.score);
-    const [{ leaf, gap, score }] = readings;
-    const fitsHere = gap && score >= this.scoreRepair(state, index);
+      .sort((left, right) => left.cost - right.cost);
+    const [{ leaf, gap, cost }] = readings;
+    const fitsHere = gap && cost <= 1 + this.estimateCost(state, index);
     if (fitsHere) this.addMissingFaults(index, gap.requirements);
     this.faults.push({
       kind: 'misnamed',
@@ -127,13 +129,12 @@ class ChildrenMatcher {
     const gap = findGap(state, name);
     const isPreviousFaultless = index - 1 > (this.faults[this.faults.length - 1]?.index ?? -1);
     const bypass = isPreviousFaultless ? this.states[index - 1].findTransition(name) : null;
-    const gapScore = this.scoreRepair(gap?.transition.nextState, index);
-    const skipScore = Math.max(this.scoreRepair(state, index), this.scoreSwap(index));
-    const bypassScore = this.scoreRepair(bypass?.nextState, index);
-    if (gap && gapScore >= Math.max(skipScore, bypassScore)) {
+    const skipCost = 1 + Math.min(this.estimateCost(state, index), this.estimateSwapCost(index));
+    const bypassCost = 1 + this.estimateCost(bypass?.nextState, index);
+    if (gap && this.estimateGapCost(gap, index) <= Math.min(skipCost, bypassCost)) {
       this.addMissingFaults(index, gap.requirements);
       this.acceptChild(gap.transition);
-    } else if (bypass && bypassScore > skipScore) {
+    } else if (bypass && bypassCost < skipCost) {
       this.faults.push(createSurplusFault(index - 1));
       this.states[index] = this.states[index - 1];
       this.acceptChild(bypass);
@@ -142,29 +143,34 @@ class ChildrenMatcher {
     }
   }
 
-  /** The score of exchanging the child at `index` with the next one. */
-  private scoreSwap(index: number): number {
-    if (index + 1 === this.names.length) return -1;
+  private estimateGapCost(gap: Gap | null, index: number): number {
+    return (gap?.requirements.length ?? 0) + this.estimateCost(gap?.transition.nextState, index);
+  }
+
+  /** The cost once the child at `index` is exchanged with the next one. */
+  private estimateSwapCost(index: number): number {
+    if (index + 1 === this.names.length) return IMPOSSIBLE_COST;
     const stateAfterNext = this.states[index].findTransition(this.names[index + 1])?.nextState;
-    return this.scoreRepair(
+    return this.estimateCost(
       stateAfterNext?.findTransition(this.names[index])?.nextState,
       index + 1,
     );
   }
 
-  /**
-   * How far matching gets from `start` after the child at `index`. The repair that gets furthest
-   * is taken, so all the looking ahead together stays linear in the number of children.
-   */
-  private scoreRepair(start: ContentState | undefined, index: number): number {
-    if (!start) return -1;
+  /** The number of faults among the next few children after `index`, matched from `start`. */
+  private estimateCost(start: ContentState | undefined, index: number): number {
+    if (!start) return IMPOSSIBLE_COST;
+    const end = Math.min(index + 1 + LOOKAHEAD_COUNT, this.names.length);
     let state = start;
-    for (let nextIndex = index + 1; nextIndex < this.names.length; nextIndex++) {
-      const transition = state.findTransition(this.names[nextIndex]);
-      if (!transition) return nextIndex;
-      state = transition.nextState;
+    let cost = 0;
+    for (let nextIndex = index + 1; nextIndex < end; nextIndex++) {
+      // A transient state remembers no search, so looking further would multiply the work.
+      if (!state.isCached) return cost;
+      const gap = findGap(state, this.names[nextIndex]);
+      cost += gap?.requirements.length ?? 1;
+      state = gap?.transition.nextState ?? state;
     }
-    return this.names.length + Number(state.isAccepting);
+    return cost + (end === this.names.length ? listFinalRequirements(state).length : 0);
   }
 }
 
@@ -194,9 +200,9 @@ function mergeRelatedFaults(
       ?.pop();
     const unknownFault = unknownByIndex.get(fault.index - 1);
     if (movedFault) movedFault.destination = fault.index;
-    else if (unknownFault?.replacedRequirement === null)
+    else if (unknownFault?.replacedRequirement === null) {
       unknownFault.replacedRequirement = fault.requirement;
-    else return true;
+    } else return true;
     return --fault.count > 0;
   });
 }

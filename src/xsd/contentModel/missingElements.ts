@@ -24,14 +24,19 @@ interface StateAnalysis {
 const analyses = new WeakMap<ContentState, StateAnalysis>();
 
 function getAnalysis(state: ContentState): StateAnalysis {
-  const analysis = analyses.get(state) ?? { gapsByName: new Map(), finalRequirements: null };
-  analyses.set(state, analysis);
+  let analysis = analyses.get(state);
+  if (!analysis) {
+    analysis = { gapsByName: new Map(), finalRequirements: null };
+    if (state.isCached) analyses.set(state, analysis);
+  }
   return analysis;
 }
 
 /** What is missing at `state` for an element called `name` to be allowed. Null if nothing helps. */
 export function findGap(state: ContentState, name: ExpandedName): Gap | null {
-  if (state.model.particle.term.kind === 'all') return null;
+  const transition = state.findTransition(name);
+  if (transition) return { requirements: [], transition };
+  if (state.model.particle.term.kind === 'all' || !state.model.findLeaf(name)) return null;
   return getOrInsert(getAnalysis(state).gapsByName, name, () => searchGap(state, name));
 }
 
@@ -45,7 +50,7 @@ function searchGap(start: ContentState, name: ExpandedName): Gap | null {
   const pathsByState = new Map<ContentState, ContentLeaf[]>([[start, []]]);
   for (const [state, pathToState] of pathsByState) {
     const leaves = new Set(state.listNextLeaves());
-    const [requiredLeaf] = state.position.findShortestCompletion();
+    const requiredLeaf = findRequiredLeaf(state);
     for (const leaf of leaves) {
       const nextState = state.consumeLeaf(leaf);
       if (!nextState || pathsByState.has(nextState)) continue;
@@ -55,12 +60,18 @@ function searchGap(start: ContentState, name: ExpandedName): Gap | null {
       // An optional element that opens up nothing new cannot be part of a shortest path.
       const makesProgress =
         leaf === requiredLeaf ||
-        nextState.listNextLeaves().some(next => next === leaf || !leaves.has(next));
-      if (makesProgress && pathsByState.size < MAX_SEARCHED_STATES)
+        leaf === findRequiredLeaf(nextState) ||
+        nextState.listNextLeaves().some(next => !leaves.has(next));
+      if (makesProgress && pathsByState.size < MAX_SEARCHED_STATES) {
         pathsByState.set(nextState, path);
+      }
     }
   }
   return null;
+}
+
+function findRequiredLeaf(state: ContentState): ContentLeaf | undefined {
+  return state.isAccepting ? undefined : state.position.findShortestCompletion()[0];
 }
 
 function listGapRequirements(

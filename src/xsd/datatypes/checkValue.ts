@@ -26,8 +26,9 @@ export function findValueFault(
   lookupNamespace: NamespaceLookup,
 ): ValueFault | null {
   if (type.memberTypes) return findUnionFault(type, type.memberTypes, rawText, lookupNamespace);
-  if (type.itemType)
+  if (type.itemType) {
     return findListFault(type, type.itemType, collapseWhitespace(rawText), lookupNamespace);
+  }
   return findAtomicFault(type, rawText, lookupNamespace);
 }
 
@@ -76,15 +77,16 @@ function findAtomicFault(
   lookupNamespace: NamespaceLookup,
 ): ValueFault | null {
   const { valueSpace, allowsSpaces, matchesForm } = type.builtIn;
-  const { whiteSpace, enumeration, length, minLength, maxLength } = type.facets;
+  const { whiteSpace, enumeration } = type.facets;
   let value = allowsSpaces ? null : valueSpace.parseValue(rawText, lookupNamespace);
   const text = value === null ? normalizeWhitespace(rawText, whiteSpace) : rawText;
   value ??= valueSpace.parseValue(text, lookupNamespace);
   if (value === null || matchesForm?.(text, value) === false) {
     return enumeration ? createEnumerationFault(type, text) : createLexicalFault(type, text);
   }
-  const limitsLength = (length ?? minLength ?? maxLength) !== null;
-  const measuredLength = limitsLength ? (valueSpace.measureLength?.(value) ?? null) : null;
+  const measuredLength = needsMeasuring(type, text)
+    ? (valueSpace.measureLength?.(value) ?? null)
+    : null;
   return (
     findEnumerationFault(type, text, lookupNamespace) ??
     (measuredLength === null ? null : findLengthFault(type, measuredLength, text)) ??
@@ -92,6 +94,13 @@ function findAtomicFault(
     (value instanceof Decimal ? findDigitFault(type, value, text) : null) ??
     findPatternFault(type, text)
   );
+}
+
+/** False when the length facets hold however many of the code units of `text` are surrogates. */
+function needsMeasuring({ builtIn, facets }: SimpleType, text: string): boolean {
+  const { length, minLength, maxLength } = facets;
+  if (length !== null || (maxLength !== null && text.length > maxLength)) return true;
+  return minLength !== null && (builtIn.valueSpace !== STRING_SPACE || text.length < 2 * minLength);
 }
 
 function findListFault(

@@ -7,6 +7,7 @@ const MONTH = '(?<month>0[1-9]|1[0-2])';
 const DAY = String.raw`(?<day>0[1-9]|[12]\d|3[01])`;
 const TIME = String.raw`(?<time>(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?|24:00:00(?:\.0+)?)`;
 const ZONE = String.raw`(?<zone>Z|[+-](?:(?:0\d|1[0-3]):[0-5]\d|14:00))?`;
+const GROUP_NAMES = /\?<\w+>/g;
 const DAY_OF_EVERY_MONTH = String.raw`(?:0[1-9]|1\d|2[0-8])`;
 
 /** A leap year, so that --02-29 exists. */
@@ -29,7 +30,10 @@ interface Instant {
 /** A value is its checked text: most values are never compared, so instants are made on demand. */
 function createDateSpace(form: string): ValueSpace<string> {
   const expression = new RegExp(`^${form}${ZONE}$`);
-  const earlyDayExpression = new RegExp(`^${form.replace(DAY, DAY_OF_EVERY_MONTH)}${ZONE}$`);
+  // Most values are settled by a test that captures nothing and needs no calendar.
+  const earlyDayExpression = new RegExp(
+    expression.source.replace(DAY, DAY_OF_EVERY_MONTH).replace(GROUP_NAMES, '?:'),
+  );
   const readFields = (text: string): DateFields | undefined => expression.exec(text)?.groups;
   const readInstant = (text: string): Instant => convertToInstant(readFields(text) ?? {});
   return {

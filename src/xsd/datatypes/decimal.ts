@@ -71,8 +71,9 @@ function parseDecimal(text: string): Decimal | null {
 
 function compareMagnitudes(left: Decimal, right: Decimal): number {
   const { integerDigitCount } = left;
-  if (integerDigitCount !== right.integerDigitCount)
+  if (integerDigitCount !== right.integerDigitCount) {
     return integerDigitCount - right.integerDigitCount;
+  }
   const sharedFractionCount = Math.min(left.fractionDigitCount, right.fractionDigitCount);
   // Distances from the point. Negating a count of 0 would give -0, which is not a small integer.
   for (let distance = 0 - integerDigitCount; distance <= sharedFractionCount; distance++) {

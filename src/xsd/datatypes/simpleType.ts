@@ -11,7 +11,7 @@ export const BOUND_FACETS = [
   'maxInclusive',
   'maxExclusive',
 ] as const;
-export const FACET_NAMES = [
+const FACET_NAMES = [
   ...LENGTH_FACETS,
   ...DIGIT_FACETS,
   ...BOUND_FACETS,

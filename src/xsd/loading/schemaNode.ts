@@ -4,7 +4,7 @@ import type { Documented } from '../datatypes/simpleType';
 import { parseBoolean, resolveQualifiedName } from '../datatypes/textual';
 import { collapseWhitespace, splitList } from '../datatypes/whitespace';
 import type { ExpandedName, NamespaceLookup } from '../names';
-import { formatTag, isSignificantText, listChildElements } from '../tableQueries';
+import { formatTag, isSignificantText } from '../tableQueries';
 import type { SchemaFaultCode, SchemaIssues } from './schemaIssues';
 import { isXsdElement, type SchemaSource } from './schemaSource';
 
@@ -99,9 +99,10 @@ export class SchemaNode implements Documented {
 
   readDocumentation(): string | null {
     const { table } = this;
-    const paragraphs = listChildElements(table, this.element)
+    const paragraphs = table
+      .listChildElements(this.element)
       .filter(child => isXsdElement(table, child, 'annotation'))
-      .flatMap(annotation => listChildElements(table, annotation))
+      .flatMap(annotation => table.listChildElements(annotation))
       .filter(child => isXsdElement(table, child, 'documentation'))
       .map(documentation => readProse(table, documentation));
     return paragraphs.filter(Boolean).join('\n') || null;

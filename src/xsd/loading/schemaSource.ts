@@ -1,7 +1,7 @@
 import { NodeKind, type NodeTable } from '../../xml/nodeTable';
 import type { ParseResult } from '../../xml/parser/parseXml';
 import { XSD_NAMESPACE } from '../names';
-import { listChildElements, readTokenAttribute } from '../tableQueries';
+import { readTokenAttribute } from '../tableQueries';
 
 /** A schema document, or a document such as a WSDL that embeds schemas. */
 export interface SchemaSource {
@@ -45,7 +45,7 @@ const REFERENCE_KINDS = new Map<string, SchemaReference['kind']>([
 export function summarizeSchemas(table: NodeTable): SchemaSummary[] {
   return findSchemaElements(table).map(schemaElement => {
     const targetNamespace = readTokenAttribute(table, schemaElement, 'targetNamespace') ?? '';
-    const children = listChildElements(table, schemaElement);
+    const children = table.listChildElements(schemaElement);
     return {
       targetNamespace,
       elementNames: children

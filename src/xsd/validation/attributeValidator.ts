@@ -80,6 +80,7 @@ export class AttributeValidator {
 
   private reportMissingAttributes(element: number, rule: ElementRule): void {
     const { table } = this.context;
+    this.context.incompleteElements.add(element);
     const misspeltUses = listAttributes(table, element).map(
       attribute => this.listIntendedUses(element, rule, attribute)[0],
     );

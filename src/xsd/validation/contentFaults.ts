@@ -14,7 +14,7 @@ import {
 } from '../contentModel/matchChildren';
 import { describeName } from '../documentNames';
 import { areNamesEqual } from '../names';
-import { formatTag, listChildElements } from '../tableQueries';
+import { formatTag } from '../tableQueries';
 import { describeWildcardNamespaces } from '../wildcards';
 import { describeNamespace, formatList } from '../wording';
 import type { Explanation } from './faults';
@@ -30,7 +30,8 @@ export function reportContentFaults(
   model: ContentModel,
 ): readonly (ContentLeaf | null)[] {
   const { table, faults } = context;
-  const children = listChildElements(table, parent);
+  context.incompleteElements.add(parent);
+  const children = table.listChildElements(parent);
   const match = matchChildren(
     model.initialState,
     children.map(child => table.getName(child)),
@@ -144,8 +145,9 @@ class ContentExplainer {
     const state = this.match.states[index];
     const expectedLeaves = replacedRequirement ?? state.listNextLeaves();
     let position = '';
-    if (this.match.leaves[index])
+    if (this.match.leaves[index]) {
       position = index > 0 ? ` after ${this.formatChild(index - 1)}` : ' first';
+    }
     const advice =
       expectedLeaves.length > 0 ? ` Expected ${this.describeLeaves(expectedLeaves)}.` : '';
     const candidates = listConcreteElements(replacedRequirement ?? []);

@@ -12,8 +12,9 @@ export function findElementRule(schema: Schema, table: NodeTable, element: numbe
   const context = new ValidationContext(schema, table);
   const { rules } = context;
   const ancestry: number[] = [];
-  for (let node = element; node !== DOCUMENT_NODE; node = table.getParent(node))
+  for (let node = element; node !== DOCUMENT_NODE; node = table.getParent(node)) {
     ancestry.push(node);
+  }
   let rule = rules.getUndeclaredRule('lax');
   for (const node of ancestry.reverse()) {
     const name = table.getName(node);

@@ -33,7 +33,7 @@ export interface ValueRule {
   readonly needsCheck: boolean;
 }
 
-export interface AttributeRule {
+interface AttributeRule {
   readonly assessment: Assessment | 'refused';
   readonly isRequired: boolean;
   readonly valueRule: ValueRule | null;
@@ -46,6 +46,7 @@ export class ElementRule {
   readonly complexType: ComplexType | null;
   /** Set for simple content. */
   readonly valueRule: ValueRule | null;
+  readonly allowsWhitespace: boolean;
   readonly requiredAttributes: readonly AttributeUse[];
   /** False in the common case, which validation can take without further questions. */
   readonly isExceptional: boolean;
@@ -61,6 +62,7 @@ export class ElementRule {
     const valueType = getValueType(type);
     this.complexType = type.kind === 'complex' ? type : null;
     this.valueRule = valueType && createValueRule(valueType, declaration?.valueConstraint ?? null);
+    this.allowsWhitespace = Boolean(this.complexType?.particle);
     this.requiredAttributes = this.listAttributeUses().filter(use => use.isRequired);
     this.isExceptional =
       !declaration ||
@@ -93,11 +95,12 @@ export class ElementRule {
 
   private assessAttribute(name: ExpandedName): Partial<AttributeRule> {
     const use = this.complexType?.attributeUses.get(getNameKey(name));
-    if (use)
+    if (use) {
       return {
         isRequired: use.isRequired,
         valueRule: createValueRule(use.type, use.valueConstraint),
       };
+    }
     if (name.namespaceUri === XSI_NAMESPACE && XSI_ATTRIBUTES.includes(name.localName)) return {};
     const wildcard = this.complexType?.attributeWildcard;
     if (!wildcard || !allowsNamespace(wildcard, name.namespaceUri)) {
@@ -107,8 +110,9 @@ export class ElementRule {
       };
     }
     const declaration = this.schema.attributes.get(name);
-    if (!declaration || wildcard.processContents === 'skip')
+    if (!declaration || wildcard.processContents === 'skip') {
       return { assessment: wildcard.processContents };
+    }
     return { valueRule: createValueRule(declaration.type, declaration.valueConstraint) };
   }
 }

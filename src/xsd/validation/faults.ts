@@ -66,7 +66,7 @@ export interface Explanation {
   readonly repair?: Repair;
 }
 
-export interface ExplainedFault {
+interface ExplainedFault {
   readonly diagnostic: Diagnostic<ValidationCode>;
   readonly repair: Repair | undefined;
 }

@@ -45,6 +45,12 @@ describe('key, unique and keyref', () => {
       ['invalid-key-field'],
     ],
     [
+      'does not repeat the fault of a misspelt field',
+      writeConstraint('key', 'e', 'v'),
+      '<e><V>1</V></e>',
+      ['unexpected-element'],
+    ],
+    [
       'refuses a field with two nodes',
       writeConstraint('unique', 'e', 'v'),
       '<e><v>1</v><v>2</v></e>',

@@ -99,8 +99,9 @@ export class IdentityValidator {
       .map(table => table.keys)
       .sort((left, right) => right.size - left.size);
     for (const smallerTable of smallerTables) {
-      for (const [value, target] of smallerTable)
+      for (const [value, target] of smallerTable) {
         keys.set(value, keys.has(value) ? NO_NODE : target);
+      }
     }
     if (keys !== ownKeys) ownKeys?.forEach((target, value) => keys.set(value, target));
     tables.push({ element, keys });
@@ -112,8 +113,9 @@ export class IdentityValidator {
     if (key === null) return;
     const owner = keys.get(key) ?? NO_NODE;
     if (scope.constraint.referencedKey) {
-      if (owner === NO_NODE)
+      if (owner === NO_NODE) {
         this.reportUnresolvedKeyref(scope, scope.constraint.referencedKey, target, keys.has(key));
+      }
     } else if (owner === NO_NODE) {
       keys.set(key, target);
     } else {
@@ -126,6 +128,7 @@ export class IdentityValidator {
     let key: string | null = null;
     for (const field of constraint.fields) {
       const values = this.fields.readField(target, field);
+      if (values.length === 0 && this.context.incompleteElements.has(target)) return null;
       const problem = this.findFieldProblem(constraint, values);
       if (problem) this.reportField(constraint, field, target, problem);
       if (problem || values.length === 0 || values[0].key === null) return null;

@@ -3,7 +3,7 @@ import { parseBoolean, resolveQualifiedName } from '../datatypes/textual';
 import { collapseWhitespace } from '../datatypes/whitespace';
 import { qualifyName } from '../documentNames';
 import { XSI_NAMESPACE } from '../names';
-import { formatTag, listChildElements } from '../tableQueries';
+import { formatTag } from '../tableQueries';
 import {
   describeType,
   findType,
@@ -64,8 +64,7 @@ export function checkNil(
   const attribute = table.findAttribute(element, 'nil', XSI_NAMESPACE);
   if (attribute === NO_ATTRIBUTE || !declaration) return false;
   const isNil = parseBoolean(collapseWhitespace(table.getAttributeValue(attribute)));
-  const isEmpty =
-    listChildElements(table, element).length === 0 && table.getTextContent(element) === '';
+  const isEmpty = !table.hasChildElement(element) && table.getTextContent(element) === '';
   const { qualifiedName } = table.getAttributeName(attribute);
   const reportFault = (predicate: string): void =>
     context.faults.addError(table.getAttributeNameRange(attribute), () => ({
@@ -76,8 +75,9 @@ export function checkNil(
   if (!declaration.isNillable) reportFault(`is not nillable, so it cannot have ${qualifiedName}`);
   else if (isNil === null) reportFault(`must have true or false as its ${qualifiedName}`);
   else if (isNil && !isEmpty) reportFault(`must be empty, because its ${qualifiedName} is true`);
-  else if (isNil && declaration.valueConstraint?.isFixed)
+  else if (isNil && declaration.valueConstraint?.isFixed) {
     reportFault('has a fixed value, so it cannot be nil');
+  }
   return isNil === true && isEmpty;
 }
 

@@ -2,7 +2,7 @@ import { NO_ATTRIBUTE, NodeKind, type NodeTable } from '../../xml/nodeTable';
 import type { ContentLeaf } from '../components';
 import type { ContentState } from '../contentModel/contentModel';
 import { XSI_NAMESPACE } from '../names';
-import { formatTag, isSignificantText, listChildElements, trimRange } from '../tableQueries';
+import { formatTag, isSignificantText, trimRange } from '../tableQueries';
 import { quoteValue } from '../wording';
 import { AttributeValidator } from './attributeValidator';
 import { reportContentFaults } from './contentFaults';
@@ -60,6 +60,8 @@ export class TreeValidator {
       } else if (table.getKind(node) === NodeKind.Element) {
         const leaf = this.matchChild(parent, node);
         node = leaf ? this.enterElement(node, leaf) : table.getSubtreeEnd(node);
+      } else if (table.getKind(node) === NodeKind.Whitespace && parent.rule.allowsWhitespace) {
+        node++;
       } else {
         this.checkText(parent, node++);
       }
@@ -97,8 +99,9 @@ export class TreeValidator {
   }
 
   private closeElement({ element, state, parent, recoveredLeaves }: OpenElement): void {
-    if (!state.isAccepting && !recoveredLeaves)
+    if (!state.isAccepting && !recoveredLeaves) {
       reportContentFaults(this.context, element, state.model);
+    }
     this.openElement = parent;
   }
 
@@ -126,14 +129,16 @@ export class TreeValidator {
     if (assessment !== 'declared') {
       const { namespaceUri } = this.table.getName(element);
       context.recordUnchecked(namespaceUri, this.table.getNameRange(element), assessment);
-      if (context.requiresDeclaration(namespaceUri, assessment))
+      if (context.requiresDeclaration(namespaceUri, assessment)) {
         reportUndeclaredElement(context, element);
+      }
       return rule;
     }
     if (declaration?.isAbstract) reportAbstractElement(context, element, declaration);
     else if (rule.complexType?.isAbstract) reportAbstractType(context, element, rule);
-    if (type.isUnknown || rule.complexType?.isAbstract)
+    if (type.isUnknown || rule.complexType?.isAbstract) {
       return context.rules.getUndeclaredRule('skip');
+    }
     this.checkedElementCount++;
     if (declaration) this.identities.addScope(element, declaration.identityConstraints);
     if (declaration?.valueConstraint?.isFixed && !rule.valueRule) {
@@ -145,9 +150,9 @@ export class TreeValidator {
   private checkSimpleContent(element: number, valueRule: ValueRule): void {
     if (!this.checkHasOnlyText(element) || !valueRule.needsCheck) return;
     const text = this.table.getTextContent(element);
-    if (text === '' && valueRule.constraint)
+    if (text === '' && valueRule.constraint) {
       this.values.checkDefaultValue(valueRule, valueRule.constraint, element);
-    else this.values.checkValue(valueRule, text, element, NO_ATTRIBUTE);
+    } else this.values.checkValue(valueRule, text, element, NO_ATTRIBUTE);
   }
 
   private checkFixedMixedContent(element: number, fixedText: string): void {
@@ -188,8 +193,7 @@ export class TreeValidator {
     parent.reportedTextIndex = parent.childCount;
     const isBlank = !isSignificantText(table, node);
     // The indentation around a child that is itself refused is not a second fault.
-    const isNextToElement =
-      parent.childCount > 0 || listChildElements(table, parent.element).length > 0;
+    const isNextToElement = parent.childCount > 0 || table.hasChildElement(parent.element);
     if (isBlank && isNextToElement) return;
     this.context.faults.addError(trimRange(table, table.getRange(node)), () => {
       const tag = formatTag(table, parent.element);

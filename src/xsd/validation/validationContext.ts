@@ -24,6 +24,8 @@ export class ValidationContext {
   readonly rules: RuleCache;
   readonly faults = new FaultCollector();
   readonly uncheckedNamespaces = new Map<string, UncheckedNamespace>();
+  /** The elements with a reported fault that can also explain why a key field is absent. */
+  readonly incompleteElements = new Set<number>();
   private readonly lineIndex: LineIndex;
 
   constructor(

@@ -80,9 +80,10 @@ export class ValueValidator {
       message: fault.describe(context.describeLocation(location)),
       repair: { kind: 'choose-value', ...location, type: rule.type, text },
     });
-    if (fault.code === 'not-checked')
+    if (fault.code === 'not-checked') {
       context.faults.addWarning(context.getRange(location), explain);
-    else if (rule.constraint?.isFixed) this.reportFixedValue(location, text, rule.constraint.text);
+    } else if (rule.constraint?.isFixed)
+      this.reportFixedValue(location, text, rule.constraint.text);
     else this.reportError(location, explain);
   }
 
