@@ -75,6 +75,11 @@ describeOn('android', () => {
     expect(await readText(userFiles, handle)).toBe('<sent/>');
   });
 
+  it('takes the name from the URI when the provider returns no metadata', async () => {
+    const handle = await sendFile({ name: null, reportedSize: null });
+    expect(handle).toMatchObject({ name: 'sent.xml', sizeBytes: null });
+  });
+
   it('reports an error for a content URI without a grant', async () => {
     await sendUrl(addUserFile('sent.xml', '<sent/>').uri);
     expect(onError.mock.lastCall[0].reason).toBe('revoked');
