@@ -85,8 +85,11 @@ describe('saveFileAs', () => {
   describeOn('android', () => {
     it.each([
       ['feed.xml', 'text/xml'],
-      ['route.gpx', 'application/octet-stream'],
-    ])('creates %s as %s, so that no extension is appended', async (fileName, mimeType) => {
+      ['icon.min.SVG', 'image/svg+xml'],
+      ['feed.json', 'application/json'],
+      ['Info.plist', 'application/octet-stream'],
+      ['xml', 'application/octet-stream'],
+    ])('creates %s as %s, so that Android keeps its extension', async (fileName, mimeType) => {
       await userFiles.saveFileAs(createOutputFile(fileName, '<r/>'));
       expect(documentPickerModule.saveDocument).toHaveBeenCalledWith(
         expect.objectContaining({ fileName, mimeType }),

@@ -9,6 +9,9 @@ import {
   type UserFile,
 } from './device';
 
+/** A sample of Android's MimeTypeMap, whose keys are lower-case. */
+const MIME_TYPES_BY_EXTENSION = { json: 'application/json', svg: 'image/svg+xml', xml: 'text/xml' };
+
 let saveSourceUri = '';
 
 /** The map of the picker's DocumentMetadataBuilder.kt. */
@@ -24,6 +27,8 @@ export const documentPickerModule = {
     files.forEach(grantTemporaryAccess);
     return files.map(file => createPickerResult(file));
   }),
+
+  isKnownType: (_kind, extension) => ({ mimeType: MIME_TYPES_BY_EXTENSION[extension] ?? null }),
 
   saveDocument: jest.fn(async ({ sourceUris }) => {
     const [file] = getDialogSelection();

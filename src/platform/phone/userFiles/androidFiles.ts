@@ -1,4 +1,10 @@
-import { pick, releaseLongTermAccess, saveDocuments, types } from '@react-native-documents/picker';
+import {
+  isKnownType,
+  pick,
+  releaseLongTermAccess,
+  saveDocuments,
+  types,
+} from '@react-native-documents/picker';
 import type { FileContents, FileFilter, FileHandle, OutputFile } from '../../files';
 import NativeFileAccess from '../specs/NativeFileAccess';
 import type { TemporaryFiles } from '../temporaryFiles';
@@ -75,12 +81,20 @@ async function writeFile(handle: FileHandle, bytes: Uint8Array): Promise<void> {
   }
 }
 
+/**
+ * Android keeps the extension last only if the MIME type is its own type for that extension.
+ * Another type creates "route.gpx.xml", or "icon.svg (1)" if the name is taken.
+ */
+function getSystemMimeType(fileName: string): string {
+  const [, extension = ''] = /\.([^.]+)$/.exec(fileName.toLowerCase()) ?? [];
+  return isKnownType({ kind: 'extension', value: extension }).mimeType ?? UNKNOWN_MIME_TYPE;
+}
+
 async function saveFileAs(file: OutputFile, temporaryFiles: TemporaryFiles): Promise<FileHandle> {
   const [savedFile] = await saveDocuments({
     sourceUris: [await temporaryFiles.createFile(file)],
     fileName: file.name,
-    // Android appends the extension of a known type, so text/xml would create "route.gpx.xml".
-    mimeType: /\.xml$/i.test(file.name) ? file.mimeType : UNKNOWN_MIME_TYPE,
+    mimeType: getSystemMimeType(file.name),
   });
   const handle = await createPersistentHandle(savedFile.uri);
   // `saveDocuments` does not truncate a file that it replaces, and reports 0 bytes as an error.
