@@ -1,6 +1,6 @@
 import { type Chunk, getChunks } from '@codemirror/merge';
 import type { EditorState } from '@codemirror/state';
-import { findFirstIndex } from '../editor/binarySearch';
+import { findFirstIndex } from '../xml/binarySearch';
 import type { TextRange } from '../xml/textChange';
 
 /** A longer change is a rewrite, and emphasizing all of it would point at nothing. */

@@ -1,23 +1,9 @@
+import { findLastIndexAtMost } from './binarySearch';
+
 /** 1-based. The column counts UTF-16 code units. */
 export interface Position {
   readonly line: number;
   readonly column: number;
-}
-
-/** The last index below `length` whose value is at most `target`, or -1. `values` is sorted. */
-export function findLastIndexAtMost(
-  values: ArrayLike<number>,
-  target: number,
-  length: number = values.length,
-): number {
-  let low = 0;
-  let high = length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (values[middle] <= target) low = middle + 1;
-    else high = middle;
-  }
-  return low - 1;
 }
 
 /** Converts offsets to positions. It scans the text only as far as the offsets requested. */

@@ -1,6 +1,6 @@
 import { findWhitespaceEnd } from './characters';
 import { decodeReferences, PREDEFINED_ENTITIES } from './escape';
-import { findLastIndexAtMost } from './lineIndex';
+import { findLastIndexAtMost } from './binarySearch';
 import { XML_NAMESPACE, type XmlName } from './names';
 import {
   AttributeColumns,
@@ -89,6 +89,22 @@ export class NodeTable {
 
   getPreviousSibling(node: number): number {
     return this.findChildContaining(this.getParent(node), node - 1);
+  }
+
+  hasChildElement(node: number): boolean {
+    const end = this.getSubtreeEnd(node);
+    for (let child = node + 1; child < end; child++)
+      if (this.getKind(child) === NodeKind.Element) return true;
+    return false;
+  }
+
+  listChildElements(node: number): number[] {
+    const elements: number[] = [];
+    const end = this.getSubtreeEnd(node);
+    for (let child = node + 1; child < end; child = this.getSubtreeEnd(child)) {
+      if (this.getKind(child) === NodeKind.Element) elements.push(child);
+    }
+    return elements;
   }
 
   /** The index after the last descendant of `node`. */

@@ -1,4 +1,6 @@
+import { vi } from 'vitest';
 import { READY_MESSAGE } from '../../src/bridge/rpc';
+import { EngineDocument } from '../../src/engine/engineDocument';
 import { createAppStore } from '../../src/store/createAppStore';
 import { getErrorMessage } from '../../src/store/feedback/errors';
 import { promptAnswered } from '../../src/store/feedback/feedbackSlice';
@@ -99,6 +101,15 @@ export class HeadlessApp {
 
   get libraryEntries() {
     return selectLibraryEntries(this.state);
+  }
+
+  /** The app never asks the engine for its text, so this observes the document that it parses. */
+  readEngineText() {
+    const getSnapshot = vi.spyOn(EngineDocument.prototype, 'getSnapshot');
+    this.engine.page.api.checkSyntax();
+    const [{ text }] = getSnapshot.mock.contexts;
+    getSnapshot.mockRestore();
+    return text;
   }
 
   /** Delivers messages until nothing more can happen without the user or a timer. */

@@ -5,7 +5,7 @@ import {
   TokenizerMode,
   type TokenizerState,
 } from '../../xml/tokenizer/tokenizer';
-import { findFirstIndex } from '../binarySearch';
+import { findFirstIndex } from '../../xml/binarySearch';
 import { type Chunk, type ChunkSummary, splitIntoChunks, updateChunks } from './chunks';
 import { isTag, pairTags, type Token } from './tokens';
 

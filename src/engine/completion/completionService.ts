@@ -79,12 +79,10 @@ export function createCompletionService(context: EngineContext): CompletionServi
         text.slice(syntax.word.start, offset),
       );
       return {
-        path: elements
-          .slice(-MAX_PATH_LENGTH)
-          .map(({ name, start }) => ({
-            name,
-            range: { start: start + 1, end: start + 1 + name.length },
-          })),
+        path: elements.slice(-MAX_PATH_LENGTH).map(({ name, start }) => ({
+          name,
+          range: { start: start + 1, end: start + 1 + name.length },
+        })),
         completions: candidates.slice(0, MAX_COMPLETIONS).map(({ kind, label, source }) => ({
           kind,
           label,

@@ -1,4 +1,4 @@
-import { resolve } from 'fast-uri';
+import fastUri from 'fast-uri';
 
 /** The URI of the directory that holds the picked schema files. */
 export const PICKED_DIRECTORY = 'picked:/';
@@ -14,10 +14,9 @@ export function isHttpUrl(location: string): boolean {
 /** People write Windows paths and spaces in schema locations, though a URI allows neither. */
 export function resolveLocation(base: string, reference: string): string {
   try {
-    return resolve(base, reference.trim().replaceAll('\\', '/').replaceAll(' ', '%20')).replace(
-      /#.*/,
-      '',
-    );
+    return fastUri
+      .resolve(base, reference.trim().replaceAll('\\', '/').replaceAll(' ', '%20'))
+      .replace(/#.*/, '');
   } catch {
     return reference;
   }

@@ -2,7 +2,7 @@ import { countAttributes } from '../../xml/counts';
 import { NO_ATTRIBUTE, NodeKind, type NodeTable } from '../../xml/nodeTable';
 import type { TextRange } from '../../xml/textChange';
 import { createAnchor, type NodeAnchor } from '../nodeAnchor';
-import { countVisibleChildren, hasElementChild, type VisibleRows } from './visibleRows';
+import { countVisibleChildren, type VisibleRows } from './visibleRows';
 
 const PREVIEW_LENGTH = 120;
 const MAX_PREVIEWED_NODES = 40;
@@ -60,7 +60,7 @@ export function abbreviateValue(value: string): string {
 
 /** An element previews its text, unless it only holds other elements. */
 function previewNode(table: NodeTable, node: number): string {
-  if (!hasElementChild(table, node)) return abbreviateValue(table.getTextContent(node));
+  if (!table.hasChildElement(node)) return abbreviateValue(table.getTextContent(node));
   const end = Math.min(table.getSubtreeEnd(node), node + MAX_PREVIEWED_NODES);
   let content = '';
   let isMixed = false;

@@ -36,8 +36,7 @@ function replaceDifference(table: NodeTable, field: Field, value: string): TextC
   if (value === currentValue) return [];
   const current = [...currentValue];
   const next = [...value];
-  // A source map needs a range of at least one character.
-  const maxCommonCount = Math.min(current.length - 1, next.length);
+  const maxCommonCount = Math.min(current.length, next.length);
   let prefixCount = 0;
   let suffixCount = 0;
   while (prefixCount < maxCommonCount && current[prefixCount] === next[prefixCount]) prefixCount++;
@@ -48,7 +47,13 @@ function replaceDifference(table: NodeTable, field: Field, value: string): TextC
     suffixCount++;
   const start = current.slice(0, prefixCount).join('').length;
   const end = current.slice(0, current.length - suffixCount).join('').length;
-  const range = createSourceMap(table, field, currentValue)({ start, end });
+  const mapRange = createSourceMap(table, field, currentValue);
+  // A source map takes no empty range, so each offset is mapped as the end of a prefix.
+  const mapOffset = (offset: number): number =>
+    offset === 0
+      ? mapRange({ start: 0, end: currentValue.length }).start
+      : mapRange({ start: 0, end: offset }).end;
+  const range = { start: mapOffset(start), end: mapOffset(end) };
   return replaceInField(
     table,
     field,

@@ -2,13 +2,6 @@ import { DOCUMENT_NODE, NO_NODE, NodeKind, type NodeTable } from '../../xml/node
 import { createAnchor, findAnchoredNode } from '../nodeAnchor';
 import { CHILD_PAGE_SIZE, type TreeExpansion } from './treeExpansion';
 
-export function hasElementChild(table: NodeTable, element: number): boolean {
-  const end = table.getSubtreeEnd(element);
-  for (let node = element + 1; node < end; node++)
-    if (table.getKind(node) === NodeKind.Element) return true;
-  return false;
-}
-
 /** Counts the children of `parent` that the tree shows, up to the index `end`. */
 export function countVisibleChildren(
   table: NodeTable,
@@ -97,7 +90,7 @@ export class VisibleRows {
       case 'root':
         return element === this.table.rootElement;
       case 'branches':
-        return hasElementChild(this.table, element);
+        return this.table.hasChildElement(element);
     }
   }
 

@@ -2,7 +2,7 @@ import { ChangeSet, MapMode, Text } from '@codemirror/state';
 import type { NodeAnchor } from '../../engine/nodeAnchor';
 import { getOrInsert } from '../../xml/collections';
 import { type MeasuredText, measureEditedDocument } from '../../xml/encoding/documentSize';
-import { findLastIndexAtMost } from '../../xml/lineIndex';
+import { findLastIndexAtMost } from '../../xml/binarySearch';
 import type { TextChange, TextEdit, TextRange } from '../../xml/textChange';
 
 /** Consecutive `typing` edits share an undo step. A `command` is always a step of its own. */

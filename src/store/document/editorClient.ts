@@ -90,7 +90,8 @@ export class EditorClient implements PageClient {
   sendIssueMarkers(): void {
     const { document, check } = this.store.getState();
     const markers = check.issues.map(({ start, end, severity }) => ({ start, end, severity }));
-    this.page?.setIssueMarkers(document.version, markers);
+    // A document that has not been started is not yet a mistake.
+    this.page?.setIssueMarkers(document.version, document.text.length > 0 ? markers : []);
   }
 
   /** Waits, a second at most, for the edits that the page still holds. */

@@ -31,6 +31,7 @@ export class EngineClient implements PageClient {
   private connection: EngineConnection | null = null;
   private readonly waitingCalls: (() => void)[] = [];
   private task: AbortController | null = null;
+  private cancellation: Promise<void> = Promise.resolve();
 
   constructor(
     private readonly store: StoreAccess,
@@ -43,15 +44,13 @@ export class EngineClient implements PageClient {
       reportProgress: progress => this.store.dispatch(taskProgressed(progress)),
     };
     const endpoint = createRpcEndpoint<EngineApi>(host, channel.postMessage);
-    this.connection = { endpoint, channel };
+    const connection = { endpoint, channel };
+    this.connection = connection;
     this.sendDocument();
     for (const sendCall of this.waitingCalls.splice(0)) sendCall();
     return {
       receiveMessage: message => endpoint.receiveMessage(message),
-      close: () => {
-        this.connection = null;
-        endpoint.close();
-      },
+      close: () => this.closeConnection(connection),
     };
   }
 
@@ -80,12 +79,24 @@ export class EngineClient implements PageClient {
     const { task, connection } = this;
     this.task = null;
     task?.abort();
-    if (!task || !connection) return;
-    void waitUntilSettled(connection.endpoint.call.cancelTasks(), CANCEL_TIMEOUT_MS).then(
-      hasReplied => {
-        if (!hasReplied) connection.channel.restartPage();
-      },
-    );
+    if (task && connection)
+      this.cancellation = this.cancellation.then(() => this.stopWorkerTask(connection));
+  }
+
+  /** Resolves once a cancelled task has stopped, or its worker has been ended. */
+  waitForCancellation(): Promise<void> {
+    return this.cancellation;
+  }
+
+  private async stopWorkerTask(connection: EngineConnection): Promise<void> {
+    if (await waitUntilSettled(connection.endpoint.call.cancelTasks(), CANCEL_TIMEOUT_MS)) return;
+    this.closeConnection(connection);
+    connection.channel.restartPage();
+  }
+
+  private closeConnection(connection: EngineConnection): void {
+    if (this.connection === connection) this.connection = null;
+    connection.endpoint.close();
   }
 
   private callMethod(method: keyof EngineApi, args: unknown[]): Promise<unknown> {

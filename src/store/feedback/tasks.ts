@@ -38,7 +38,10 @@ export function runEngineTask<Result>(
     );
     dispatch(taskStarted({ id, label, isCancellable: true }));
     try {
-      return await Promise.race([cancellation, work(signal)]);
+      const result = engine
+        .waitForCancellation()
+        .then(() => (signal.aborted ? null : work(signal)));
+      return await Promise.race([cancellation, result]);
     } finally {
       engine.finishTask(signal);
       dispatch(taskEnded(id));

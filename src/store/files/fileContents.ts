@@ -43,9 +43,20 @@ export function decodeKnownFile(
   }
 }
 
+/** A zero-padded copy. Hermes has no JIT, so a loop over words beats one over bytes. */
+function copyToWords(bytes: Uint8Array): Int32Array {
+  const words = new Int32Array(Math.ceil(bytes.length / Int32Array.BYTES_PER_ELEMENT));
+  new Uint8Array(words.buffer).set(bytes);
+  return words;
+}
+
 export function areBytesEqual(left: Uint8Array, right: Uint8Array): boolean {
   if (left.length !== right.length) return false;
-  for (let index = 0; index < left.length; index++) if (left[index] !== right[index]) return false;
+  const leftWords = copyToWords(left);
+  const rightWords = copyToWords(right);
+  for (let index = leftWords.length - 1; index >= 0; index--) {
+    if (leftWords[index] !== rightWords[index]) return false;
+  }
   return true;
 }
 

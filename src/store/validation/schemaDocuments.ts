@@ -4,7 +4,7 @@ import type { FileHandle } from '../../platform/files';
 import type { Platform } from '../../platform/platform';
 import { decodeDocument, DecodeError } from '../../xml/encoding/decodeDocument';
 import { getErrorMessage } from '../feedback/errors';
-import { MAX_SCHEMA_FILE_BYTES, unpackSchemas } from './unpackSchemas';
+import { checkSchemaFileSize, MAX_SCHEMA_FILE_BYTES, unpackSchemas } from './unpackSchemas';
 
 const NOT_AVAILABLE: SchemaReadResult = { message: null };
 
@@ -25,6 +25,7 @@ export class SchemaDocuments {
       const directory =
         files.findIndex(({ name }) => name === handle.name) < index ? `${index}/` : '';
       try {
+        checkSchemaFileSize(handle.name, handle.sizeBytes ?? 0);
         const file = await this.platform.userFiles.readFile(handle, MAX_SCHEMA_FILE_BYTES);
         for (const [path, bytes] of unpackSchemas(handle.name, file.bytes)) {
           const location = createPickedLocation(directory + path);

@@ -7,6 +7,10 @@ export const MAX_SCHEMA_FILE_BYTES = 50 * BYTES_PER_MEGABYTE;
 
 const LIMIT_TEXT = `the limit of ${formatMegabytes(MAX_SCHEMA_FILE_BYTES)}`;
 
+export function checkSchemaFileSize(name: string, sizeBytes: number): void {
+  if (sizeBytes > MAX_SCHEMA_FILE_BYTES) throw new Error(`${name} is larger than ${LIMIT_TEXT}.`);
+}
+
 /** macOS adds a `._` file of metadata for each file in an archive. */
 function isSchemaPath(path: string): boolean {
   return /\.(xsd|wsdl)$/i.test(path) && !/(^|\/)\._/.test(path);
@@ -38,8 +42,7 @@ export function unpackSchemas(
   name: string,
   bytes: Uint8Array,
 ): [path: string, bytes: Uint8Array][] {
-  if (bytes.length > MAX_SCHEMA_FILE_BYTES)
-    throw new Error(`${name} is larger than ${LIMIT_TEXT}.`);
+  checkSchemaFileSize(name, bytes.length);
   const isZipArchive = bytes[0] === 0x50 && bytes[1] === 0x4b;
   if (!isZipArchive) return [[name, bytes]];
   const entries = unzipSchemas(name, bytes);

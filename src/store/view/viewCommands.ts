@@ -1,6 +1,6 @@
 import type { TextRange } from '../../xml/textChange';
 import { selectionChanged } from '../document/documentSlice';
-import type { AppThunk } from '../types';
+import type { AppThunk, AsyncThunk } from '../types';
 import { sheetChanged, type SheetName } from './viewSlice';
 
 export function openSheet(sheet: SheetName): AppThunk {
@@ -22,5 +22,15 @@ export function showInSource(range: TextRange): AppThunk {
     dispatch(sheetChanged(null));
     navigator.showDocument('Source');
     dispatch(selectInSource(range));
+  };
+}
+
+export function moveToNextEmptyValue(): AsyncThunk {
+  return async (dispatch, getState, { editor, engine }) => {
+    editor.setFocus(true);
+    const { selection, version } = getState().document;
+    const { nextEmptyValue: offset } = await engine.call.getCursorHelp(selection.end);
+    if (offset !== null && getState().document.version === version)
+      dispatch(selectInSource({ start: offset, end: offset }));
   };
 }

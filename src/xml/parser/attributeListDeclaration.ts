@@ -1,4 +1,5 @@
 import { findNameEnd, isNameCode } from '../characters';
+import { decodeReferences } from '../escape';
 import { AttributeFlag } from '../nodeColumns';
 import type { AttributeList } from './dtd';
 import type { ParserContext } from './parserContext';
@@ -75,6 +76,8 @@ export function parseAttributeListDeclaration(context: ParserContext, isApplied:
     // The first declaration of an attribute is binding.
     if (!isApplied || list.typeFlags.has(name)) continue;
     list.typeFlags.set(name, flags);
-    if (value !== null) list.defaults.push({ name, value });
+    if (value === null) continue;
+    const expanded = ` ${name}="${decodeReferences(value, context.table.attributeEntityValues)}"`;
+    list.defaults.push({ name, value, expandedLength: expanded.length });
   }
 }

@@ -50,10 +50,10 @@ export class AttributeParser {
   applyAttributeList(element: number, list: AttributeList, nameRange: TextRange): void {
     const { table, budget } = this.context;
     const { attributes } = table;
-    for (const { name, value } of list.defaults) {
+    for (const { name, value, expandedLength } of list.defaults) {
       const symbol = this.symbols.internName(name, 0);
       if (symbol.lastOwnerElement === element) continue;
-      budget.consumeLength(name.length + value.length + ' =""'.length, nameRange.start);
+      budget.consumeLength(expandedLength, nameRange.start);
       const attribute = this.addIndirectAttribute(value, nameRange);
       attributes.flags[attribute] = AttributeFlag.Defaulted;
       this.recordName(attribute, symbol);

@@ -10,6 +10,8 @@ export interface AttributeDefault {
   readonly name: string;
   /** The literal, undecoded. */
   readonly value: string;
+  /** What the attribute would add to a tag if it were written out with its entities expanded. */
+  readonly expandedLength: number;
 }
 
 /** What the ATTLIST declarations say about one element type. */

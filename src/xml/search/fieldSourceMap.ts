@@ -1,5 +1,5 @@
 import { decodeReferences, PREDEFINED_ENTITIES } from '../escape';
-import { findLastIndexAtMost } from '../lineIndex';
+import { findLastIndexAtMost } from '../binarySearch';
 import { NO_ATTRIBUTE, NodeKind, type NodeTable } from '../nodeTable';
 import type { TextRange } from '../textChange';
 import type { Field } from './field';

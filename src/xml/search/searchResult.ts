@@ -1,4 +1,4 @@
-import { findLastIndexAtMost } from '../lineIndex';
+import { findLastIndexAtMost, findPartitionPoint } from '../binarySearch';
 import type { NodeTable } from '../nodeTable';
 import type { TextRange } from '../textChange';
 import { type Field, getFieldText } from './field';
@@ -80,14 +80,10 @@ export class SearchResult {
 
   /** The index of the first match that starts at or after `offset`, or else `matchCount`. */
   findMatchIndex(offset: number): number {
-    let low = 0;
-    let high = this.matchCount;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (this.getMatchLocation(middle).range.start < offset) low = middle + 1;
-      else high = middle;
-    }
-    return low;
+    return findPartitionPoint(
+      this.matchCount,
+      index => this.getMatchLocation(index).range.start >= offset,
+    );
   }
 
   private loadMatch(index: number): [field: OpenField, decodedRange: TextRange] {

@@ -30,14 +30,6 @@ export class RecordPath {
 
 type ValueVisitor = (path: RecordPath, value: string) => void;
 
-function hasElementChild(table: NodeTable, element: number): boolean {
-  const end = table.getSubtreeEnd(element);
-  for (let node = element + 1; node < end; node++) {
-    if (table.getKind(node) === NodeKind.Element) return true;
-  }
-  return false;
-}
-
 /** Reads the attributes and leaves of records, each with its path. */
 export class RecordReader {
   private readonly recordPath = new RecordPath('');
@@ -70,7 +62,7 @@ export class RecordReader {
         // Mixed content is one value: its inline elements get no columns.
         visit(path, table.getTextContent(node).trim());
         node = end - 1;
-      } else if (hasElementChild(table, node)) {
+      } else if (table.hasChildElement(node)) {
         ancestors.push({ path, end });
       } else if (attributeCount === 0) {
         visit(path, '');

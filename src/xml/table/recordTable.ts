@@ -65,18 +65,6 @@ export function hasRepeatingChildren(table: NodeTable, element: number): boolean
   return false;
 }
 
-function listChildElements(table: NodeTable, element: number): number[] {
-  const children: number[] = [];
-  for (
-    let child = table.getFirstChild(element);
-    child !== NO_NODE;
-    child = table.getNextSibling(child)
-  ) {
-    if (table.getKind(child) === NodeKind.Element) children.push(child);
-  }
-  return children;
-}
-
 function readCells(reader: RecordReader, row: number, columnCount: number): string[] {
   const cells = new Array<string | null>(columnCount).fill(null);
   reader.readValues(row, ({ columnIndex }, value) => {
@@ -109,7 +97,7 @@ function* describeRows(rows: readonly number[], reader: RecordReader): Job<Recor
 
 /** Finds the columns, in order of first appearance. Cells are read from `table` on demand. */
 export function* buildRecordTable(table: NodeTable, element: number): Job<RecordTable> {
-  const rows = listChildElements(table, element);
+  const rows = table.listChildElements(element);
   const hasSeveralNames = rows.some(row => table.getNameId(row) !== table.getNameId(rows[0]));
   const recordTable = yield* describeRows(rows, new RecordReader(table, hasSeveralNames));
   if (recordTable.columns.length > 0) return recordTable;

@@ -1,5 +1,5 @@
 import { getOrInsert } from '../../collections';
-import { findLastIndexAtMost } from '../../lineIndex';
+import { findLastIndexAtMost, findPartitionPoint } from '../../binarySearch';
 import type { Axis } from '../syntax/syntaxTree';
 import type { XPathDocument } from '../xpathDocument';
 
@@ -135,13 +135,9 @@ export class AxisIndex {
   /** How many candidates that enclose `row` have at most `rank` preceding candidates. */
   private countEnclosingBefore(row: number, enclosingCount: number, rank: number): number {
     const { levels, precedingCounts } = this.getNesting();
-    let low = 0;
-    let high = enclosingCount;
-    while (low < high) {
-      const depth = (low + high) >>> 1;
-      if (precedingCounts[depth][findLastIndexAtMost(levels[depth], row)] <= rank) low = depth + 1;
-      else high = depth;
-    }
-    return low;
+    return findPartitionPoint(
+      enclosingCount,
+      depth => precedingCounts[depth][findLastIndexAtMost(levels[depth], row)] > rank,
+    );
   }
 }
