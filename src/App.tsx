@@ -10,6 +10,7 @@ import { createNavigator, type RouteParams } from './screens/shell/navigation';
 import { createAppStore } from './store/createAppStore';
 import { ServicesContext } from './store/hooks';
 import { commonStyles } from './ui/commonStyles';
+import { FrameSizeProvider } from './ui/FrameSize';
 import { Glyph } from './ui/Glyph';
 import { darkTheme, lightTheme } from './ui/theme';
 
@@ -31,9 +32,11 @@ export function App({ platform }: { readonly platform: Platform }): ReactElement
           style={[commonStyles.fill, { backgroundColor: theme.colors.background }]}
         >
           <SafeAreaProvider>
-            <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-              <AppShell navigation={navigation} />
-            </PaperProvider>
+            <FrameSizeProvider>
+              <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+                <AppShell navigation={navigation} />
+              </PaperProvider>
+            </FrameSizeProvider>
           </SafeAreaProvider>
         </KeyboardAvoidingView>
       </ServicesContext>

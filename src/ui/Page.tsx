@@ -16,6 +16,8 @@ const MAX_FAILED_STARTS = 3;
 interface PageProps extends Pick<PageHostProps, 'html' | 'title' | 'isInteractive'> {
   readonly PageHost: ComponentType<PageHostProps>;
   readonly client: PageClient;
+  /** iOS starts a WebView in a tab only when the tab is shown, so until then no timeout runs. */
+  readonly isOffScreen?: boolean;
   /** Called when the page has failed to start several times in a row. */
   readonly onStartFailure: (retry: () => void) => void;
 }
@@ -24,7 +26,13 @@ interface PageInstanceProps extends Omit<PageProps, 'onStartFailure'> {
   readonly onEnd: (hasStarted: boolean) => void;
 }
 
-function PageInstance({ PageHost, client, onEnd, ...hostProps }: PageInstanceProps): ReactElement {
+function PageInstance({
+  PageHost,
+  client,
+  isOffScreen,
+  onEnd,
+  ...hostProps
+}: PageInstanceProps): ReactElement {
   const hostRef = useRef<PageHostHandle>(null);
   const connectionRef = useRef<PageConnection | null>(null);
   const handleStartTimeout = useEffectEvent(() => {
@@ -32,12 +40,12 @@ function PageInstance({ PageHost, client, onEnd, ...hostProps }: PageInstancePro
   });
 
   useEffect(() => {
+    if (isOffScreen) return undefined;
     const timer = setTimeout(() => handleStartTimeout(), START_TIMEOUT_MS);
-    return () => {
-      clearTimeout(timer);
-      connectionRef.current?.close();
-    };
-  }, []);
+    return () => clearTimeout(timer);
+  }, [isOffScreen]);
+
+  useEffect(() => () => connectionRef.current?.close(), []);
 
   function endPage(): void {
     onEnd(connectionRef.current !== null);

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Modal, Portal, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFrameSize } from './FrameSize';
 import { commonStyles } from './commonStyles';
 import { IconAction } from './IconAction';
 import {
@@ -35,6 +36,8 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  // On iOS, Paper splits these styles over two views, where `maxWidth` and `flex` stop working.
+  const width = Math.min(MAX_CONTENT_WIDTH, useFrameSize().width);
   const size = isTall ? commonStyles.fill : commonStyles.shrink;
   return (
     <Portal>
@@ -45,8 +48,8 @@ export function Sheet({
         style={styles.wrapper}
         contentContainerStyle={[
           styles.sheet,
-          isTall && commonStyles.fill,
-          { backgroundColor: colors.elevation.level1, paddingBottom: insets.bottom },
+          isTall && styles.tall,
+          { width, backgroundColor: colors.elevation.level1, paddingBottom: insets.bottom },
         ]}
       >
         <View role="dialog" aria-label={title} style={size}>
@@ -73,13 +76,12 @@ export function Sheet({
 const styles = StyleSheet.create({
   wrapper: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: 8 },
   sheet: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
     maxHeight: '100%',
     alignSelf: 'center',
     borderTopLeftRadius: SHEET_RADIUS,
     borderTopRightRadius: SHEET_RADIUS,
   },
+  tall: { height: '100%' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

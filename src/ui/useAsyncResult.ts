@@ -7,6 +7,7 @@ interface AsyncResult<Value> {
   readonly value: Value | undefined;
   readonly isCurrent: boolean;
   readonly hasFailed: boolean;
+  readonly retry: () => void;
 }
 
 /** Calls `load`, which must be memoized, whenever it changes. Null keeps the latest value. */
@@ -16,6 +17,7 @@ export function useAsyncResult<Value>(
 ): AsyncResult<Value> {
   const [result, setResult] = useState<{ load: Loader<Value>; value: Value }>();
   const [failure, setFailure] = useState<{ load: Loader<Value> }>();
+  const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
     if (!load) return undefined;
@@ -32,11 +34,15 @@ export function useAsyncResult<Value>(
       isActive = false;
       if (timer !== undefined) clearTimeout(timer);
     };
-  }, [load, debounceMs]);
+  }, [load, debounceMs, retryCount]);
 
   return {
     value: result?.value,
     isCurrent: result?.load === load,
     hasFailed: failure?.load === load,
+    retry() {
+      setFailure(undefined);
+      setRetryCount(retryCount + 1);
+    },
   };
 }

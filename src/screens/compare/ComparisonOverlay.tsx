@@ -83,7 +83,7 @@ export function ComparisonOverlay(): ReactElement | null {
       visible
       onDismiss={() => dispatch(comparisonChanged(null))}
       style={styles.modal}
-      contentContainerStyle={commonStyles.fill}
+      contentContainerStyle={styles.content}
     >
       <ComparisonView comparison={comparison} />
     </Modal>
@@ -92,6 +92,7 @@ export function ComparisonOverlay(): ReactElement | null {
 
 const styles = StyleSheet.create({
   modal: { marginTop: 0, marginBottom: 0 },
+  content: { height: '100%' },
   options: { paddingHorizontal: SCREEN_MARGIN },
   footer: { flexDirection: 'row', alignItems: 'center', paddingLeft: SCREEN_MARGIN, padding: 4 },
 });

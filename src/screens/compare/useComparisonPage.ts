@@ -34,7 +34,7 @@ export function useComparisonPage(
     },
   });
 
-  useEffect(() => page?.notify.setOptions(options), [options, page]);
+  useEffect(() => page?.notify.setOptions({ ...options, wrap: true }), [options, page]);
 
   const showComparison = useMemo(
     () =>

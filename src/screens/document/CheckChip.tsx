@@ -16,7 +16,9 @@ export function CheckChip(): ReactElement | null {
   const run = useRunCommand();
   const navigation = useAppNavigation();
   const { fontScale } = useWindowDimensions();
-  const isChecked = useAppSelector(state => state.check.version !== null);
+  const isChecked = useAppSelector(
+    state => state.check.version !== null && state.document.text.length > 0,
+  );
   const hasFailed = useAppSelector(state => state.check.hasFailed);
   const hasIssues = useAppSelector(state => state.check.issues.length > 0);
   const errorCount = useAppSelector(state => state.check.errorCount);

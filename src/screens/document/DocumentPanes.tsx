@@ -5,12 +5,11 @@ import {
 } from '@react-navigation/material-top-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFrameSize } from '../../ui/FrameSize';
 import { useAppDispatch, useServices } from '../../store/hooks';
 import type { DocumentTab } from '../../store/types';
 import { visibleTabChanged } from '../../store/view/viewSlice';
-import { commonStyles } from '../../ui/commonStyles';
 import { Inert } from '../../ui/Inert';
 import { useAppTheme } from '../../ui/theme';
 import type { TabParams } from '../shell/navigation';
@@ -19,6 +18,8 @@ import { TreePane } from '../tree/TreePane';
 import { CheckChip } from './CheckChip';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 840;
+/** A phone on its side is wide enough, but changing the layout would restart its editor. */
+const MIN_SIDE_BY_SIDE_HEIGHT = 480;
 
 const Tabs = createMaterialTopTabNavigator<TabParams>();
 
@@ -54,7 +55,7 @@ function TabScene({
 
 function TabbedPanes({ showsTabBar }: { readonly showsTabBar: boolean }): ReactElement {
   const { colors, fonts } = useAppTheme();
-  const { width } = useSafeAreaFrame();
+  const { width } = useFrameSize();
   return (
     <Tabs.Navigator
       backBehavior="none"
@@ -101,12 +102,9 @@ export const DocumentPanes = memo(function DocumentPanes({
 }: {
   readonly showsTabBar: boolean;
 }): ReactElement {
-  const { width } = useSafeAreaFrame();
-  return width >= MIN_SIDE_BY_SIDE_WIDTH ? (
-    <SideBySidePanes />
-  ) : (
-    <TabbedPanes showsTabBar={showsTabBar} />
-  );
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH && height >= MIN_SIDE_BY_SIDE_HEIGHT;
+  return isSideBySide ? <SideBySidePanes /> : <TabbedPanes showsTabBar={showsTabBar} />;
 });
 
 const styles = StyleSheet.create({

@@ -1,6 +1,5 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { closeDocument } from '../../store/files/closeDocument';
 import { useAppSelector, useRunCommand, useServices } from '../../store/hooks';
 import { Inert } from '../../ui/Inert';
@@ -11,19 +10,16 @@ import { DocumentPanes } from './DocumentPanes';
 import { DocumentSheets } from './DocumentSheets';
 import { DocumentToolbar } from './DocumentToolbar';
 import { useDocumentActions, useEditorShortcuts } from './useDocumentActions';
-
-/** With less height than this, as above a keyboard, the bars make way for the text being typed. */
-const MIN_FULL_LAYOUT_HEIGHT = 600;
+import { useTypingLayout } from './useTypingLayout';
 
 export function DocumentScreen(): ReactElement {
   const run = useRunCommand();
   const navigation = useAppNavigation();
   const { editor } = useServices();
   const isFocused = useIsFocused();
-  const { height } = useSafeAreaFrame();
   const documentId = useAppSelector(state => state.document.id);
   const needsPrompt = useAppSelector(({ document }) => document.isModified || document.isSaving);
-  const isCompact = useAppSelector(state => state.view.isTyping) && height < MIN_FULL_LAYOUT_HEIGHT;
+  const layout = useTypingLayout();
   const hasSheet = useAppSelector(state => state.view.sheet !== null);
   const actions = useDocumentActions();
   useEditorShortcuts(actions);
@@ -42,10 +38,11 @@ export function DocumentScreen(): ReactElement {
   return (
     <ScreenFrame>
       {documentId !== '' && (
-        <Inert key={documentId} isInert={hasSheet || !isFocused}>
-          {isCompact ? <TypingHeader actions={actions} /> : <DocumentHeader actions={actions} />}
-          <DocumentPanes showsTabBar={!isCompact} />
-          {!isCompact && <DocumentToolbar actions={actions} />}
+        <Inert key={documentId} isInert={hasSheet}>
+          {layout === 'full' && <DocumentHeader actions={actions} />}
+          {layout === 'compact' && <TypingHeader actions={actions} />}
+          <DocumentPanes showsTabBar={layout === 'full'} />
+          {layout === 'full' && <DocumentToolbar actions={actions} />}
           <DocumentSheets />
         </Inert>
       )}

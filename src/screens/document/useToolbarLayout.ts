@@ -1,4 +1,4 @@
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useFrameSize } from '../../ui/FrameSize';
 import { TOUCH_TARGET } from '../../ui/theme';
 import type { ActionName } from './useDocumentActions';
 
@@ -16,7 +16,7 @@ interface ToolbarLayout {
 
 /** Splits the toolbar's actions into those that fit and those that go in the overflow menu. */
 export function useToolbarLayout(): ToolbarLayout {
-  const { width } = useSafeAreaFrame();
+  const { width } = useFrameSize();
   const overflowCount = Math.max(0, DISPLAY_ORDER.length - Math.floor(width / MIN_BUTTON_WIDTH));
   const overflowing = OVERFLOW_ORDER.slice(0, overflowCount);
   return {

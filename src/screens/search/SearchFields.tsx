@@ -7,6 +7,7 @@ import { ActionChip } from '../../ui/ActionChip';
 import { type Choice, ChoiceChips } from '../../ui/ChoiceChips';
 import { CodeInput } from '../../ui/CodeInput';
 import { commonStyles } from '../../ui/commonStyles';
+import { ScrollingRow } from '../../ui/ScrollingRow';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { MAX_QUERY_LENGTH } from '../../xml/search/queryPattern';
 import type { SearchScopes } from '../../xml/search/searchDocument';
@@ -22,16 +23,6 @@ const SCOPES: Choice<keyof SearchScopes>[] = [
   { value: 'attributes', label: 'Attributes' },
   { value: 'text', label: 'Text' },
 ];
-
-/** iOS turns typed quotes into curly ones, which XPath has no use for as delimiters. */
-function straightenTypedQuote(previous: string, next: string): string {
-  if (next.length !== previous.length + 1) return next;
-  return next.replace(/[“”‘’]/g, (quote, index: number) => {
-    const isTyped = next.slice(0, index) + next.slice(index + 1) === previous;
-    if (!isTyped) return quote;
-    return '“”'.includes(quote) ? '"' : "'";
-  });
-}
 
 export function SearchFields(): ReactElement {
   const dispatch = useAppDispatch();
@@ -55,7 +46,7 @@ export function SearchFields(): ReactElement {
           autoFocus
           placeholder="//order[not(price)]"
           value={expression}
-          onChangeText={text => changeForm({ expression: straightenTypedQuote(expression, text) })}
+          onChangeText={text => changeForm({ expression: text })}
           onSubmitEditing={() => run(runSearch())}
         />
       ) : (
@@ -86,7 +77,7 @@ export function SearchFields(): ReactElement {
               onChangeText={text => changeForm({ replacement: text })}
             />
           )}
-          <View style={commonStyles.wrappingRow}>
+          <ScrollingRow contentContainerStyle={styles.scopes}>
             {SCOPES.map(({ value, label }) => (
               <ActionChip
                 key={value}
@@ -96,7 +87,7 @@ export function SearchFields(): ReactElement {
                 onPress={() => changeForm({ scopes: { ...scopes, [value]: !scopes[value] } })}
               />
             ))}
-          </View>
+          </ScrollingRow>
         </>
       )}
     </View>
@@ -105,5 +96,6 @@ export function SearchFields(): ReactElement {
 
 const styles = StyleSheet.create({
   fields: { paddingHorizontal: SCREEN_MARGIN, gap: 4 },
+  scopes: { gap: 6 },
   queryRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

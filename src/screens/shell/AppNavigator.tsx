@@ -1,12 +1,18 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+} from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { closeDocument } from '../../store/files/closeDocument';
 import { useAppSelector, useRunCommand } from '../../store/hooks';
+import { Inert } from '../../ui/Inert';
 import { useAppTheme } from '../../ui/theme';
 import { DocumentScreen } from '../document/DocumentScreen';
 import { HomeScreen } from '../home/HomeScreen';
@@ -18,10 +24,13 @@ import type { NavigationRef, RouteParams } from './navigation';
 const Stack = createNativeStackNavigator<RouteParams>();
 
 // Android detaches a screen that an opaque one covers, and a detached WebView cannot reply.
+// On iOS a modal screen would cover the dialogs.
 const OVER_DOCUMENT_OPTIONS: NativeStackNavigationOptions =
-  Platform.OS === 'android'
-    ? { presentation: 'transparentModal', animation: 'slide_from_right' }
-    : {};
+  Platform.OS === 'ios' ? {} : { presentation: 'transparentModal', animation: 'slide_from_right' };
+
+function FocusedOnly({ children }: { readonly children: ReactNode }): ReactElement {
+  return <Inert isInert={!useIsFocused()}>{children}</Inert>;
+}
 
 export function AppNavigator({ navigation }: { readonly navigation: NavigationRef }): ReactElement {
   const run = useRunCommand();
@@ -47,7 +56,11 @@ export function AppNavigator({ navigation }: { readonly navigation: NavigationRe
         if (state?.routes.length === 1 && hasDocument) run(closeDocument());
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* On iOS, a swipe back from anywhere would compete with scrolling sideways. */}
+      <Stack.Navigator
+        screenLayout={({ children }) => <FocusedOnly>{children}</FocusedOnly>}
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Document" component={DocumentScreen} />
         <Stack.Group screenOptions={OVER_DOCUMENT_OPTIONS}>

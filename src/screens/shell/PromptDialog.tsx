@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Text } from 'react-native-paper';
+import { useFrameSize } from '../../ui/FrameSize';
 import { comparisonChanged, promptAnswered } from '../../store/feedback/feedbackSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { ActionButton } from '../../ui/ActionButton';
@@ -8,17 +9,21 @@ import { Caption } from '../../ui/Caption';
 
 /** Choices with more characters than this are stacked. */
 const MAX_ROW_LENGTH = 20;
+const MAX_WIDTH = 420;
 
 export function PromptDialog(): ReactElement | null {
   const dispatch = useAppDispatch();
   const prompt = useAppSelector(({ feedback }) =>
     feedback.comparison ? undefined : feedback.prompts.at(0),
   );
+  const frame = useFrameSize();
   if (!prompt) return null;
+  // On iOS, Paper splits the style over two views, where percentages stop working.
+  const size = { width: Math.min(MAX_WIDTH, 0.88 * frame.width), maxHeight: 0.8 * frame.height };
   const { id, title, message, choices, comparison } = prompt;
   const answer = (choice: string | null): unknown => dispatch(promptAnswered({ id, choice }));
   return (
-    <Dialog key={id} visible onDismiss={() => answer(null)} style={styles.dialog}>
+    <Dialog key={id} visible onDismiss={() => answer(null)} style={[styles.dialog, size]}>
       <View role="alertdialog" aria-label={title} style={styles.body}>
         <ScrollView contentContainerStyle={styles.content}>
           <Text role="heading" variant="headlineSmall">
@@ -51,9 +56,7 @@ export function PromptDialog(): ReactElement | null {
 const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
-    width: '88%',
-    maxWidth: 420,
-    maxHeight: '90%',
+
     marginHorizontal: 0,
     marginVertical: 0,
   },

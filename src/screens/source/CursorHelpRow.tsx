@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CursorHelp } from '../../engine/completion/completionService';
 import { insertCompletion } from '../../store/document/editCommands';
-import { useAppDispatch, useAppSelector, useRunCommand, useServices } from '../../store/hooks';
-import { openSheet, selectInSource } from '../../store/view/viewCommands';
+import { useAppDispatch, useAppSelector, useRunCommand } from '../../store/hooks';
+import { moveToNextEmptyValue, openSheet } from '../../store/view/viewCommands';
 import { ActionChip } from '../../ui/ActionChip';
 import { commonStyles } from '../../ui/commonStyles';
 import { IconAction } from '../../ui/IconAction';
@@ -41,18 +41,13 @@ const CompletionChips = memo(function CompletionChips({
 /** What can be inserted at the cursor while the user types, and otherwise where the cursor is. */
 export function CursorHelpRow(): ReactElement {
   const dispatch = useAppDispatch();
-  const { editor } = useServices();
+  const run = useRunCommand();
   const help = useCursorHelp();
   const isWriting = useAppSelector(
     ({ view, document }) => view.isTyping || document.text.length === 0,
   );
   const showsCompletions = isWriting && help !== undefined && help.completions.length > 0;
-  const nextEmptyValue = isWriting ? (help?.nextEmptyValue ?? null) : null;
-
-  function moveCursor(offset: number): void {
-    dispatch(selectInSource({ start: offset, end: offset }));
-    editor.setFocus(true);
-  }
+  const hasEmptyValue = isWriting && help !== undefined && help.nextEmptyValue !== null;
 
   return (
     <View style={commonStyles.row}>
@@ -70,11 +65,11 @@ export function CursorHelpRow(): ReactElement {
           onPress={() => dispatch(openSheet('completions'))}
         />
       )}
-      {nextEmptyValue !== null && (
+      {hasEmptyValue && (
         <IconAction
           label="Next empty value"
           icon="debug-step-over"
-          onPress={() => moveCursor(nextEmptyValue)}
+          onPress={() => run(moveToNextEmptyValue())}
         />
       )}
     </View>

@@ -4,6 +4,7 @@ import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import type { EditorCommand } from '../../editor/protocol';
 import { useServices } from '../../store/hooks';
 import { commonStyles } from '../../ui/commonStyles';
+import { IconAction } from '../../ui/IconAction';
 import { ScrollingRow } from '../../ui/ScrollingRow';
 import { MAX_BAR_FONT_SCALE, TOUCH_TARGET, useAppTheme } from '../../ui/theme';
 
@@ -46,7 +47,7 @@ function Key({ label, onPress, children }: KeyProps): ReactElement {
 }
 
 /** The keys that a phone's keyboard hides or lacks. */
-export function KeyRow(): ReactElement {
+export function KeyRow({ hasHideKey }: { readonly hasHideKey: boolean }): ReactElement {
   const { editor } = useServices();
   return (
     <ScrollingRow contentContainerStyle={commonStyles.row}>
@@ -70,6 +71,13 @@ export function KeyRow(): ReactElement {
           <Icon source={icon} size={20} />
         </Key>
       ))}
+      {hasHideKey && (
+        <IconAction
+          label="Hide keyboard"
+          icon="keyboard-close-outline"
+          onPress={() => editor.setFocus(false)}
+        />
+      )}
     </ScrollingRow>
   );
 }

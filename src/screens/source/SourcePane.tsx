@@ -1,9 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { editorPageHtml } from '../../generated/editorPage';
 import { useAppSelector, useServices } from '../../store/hooks';
 import { commonStyles } from '../../ui/commonStyles';
 import { useAppTheme } from '../../ui/theme';
+import { useTypingLayout } from '../document/useTypingLayout';
 import { AppPage } from '../shell/AppPage';
 import { CursorHelpRow } from './CursorHelpRow';
 import { IssuePanel } from './IssuePanel';
@@ -17,6 +18,8 @@ export function SourcePane(): ReactElement {
   const theme = useAppTheme();
   const options = useEditorOptions();
   const loadCount = useAppSelector(state => state.document.loadCount);
+  const layout = useTypingLayout();
+  const isOffScreen = useAppSelector(state => state.view.visibleTab === 'Tree');
   const isTyping = useAppSelector(state => state.view.isTyping);
   const showsIssue = useAppSelector(
     ({ view, check }) => view.showsIssue && check.focusedIssue !== null,
@@ -26,6 +29,7 @@ export function SourcePane(): ReactElement {
 
   useEffect(() => {
     // Android's back button hides the keyboard and leaves the page focused.
+    if (Platform.OS !== 'android') return undefined;
     const subscription = Keyboard.addListener('keyboardDidHide', () => editor.setFocus(false));
     return () => subscription.remove();
   }, [editor]);
@@ -40,11 +44,12 @@ export function SourcePane(): ReactElement {
           html={editorPageHtml}
           title="Source editor"
           isInteractive
+          isOffScreen={isOffScreen}
         />
       </View>
       <SourceStatusBar />
-      {showsIssue ? <IssuePanel /> : <CursorHelpRow />}
-      {isTyping && !showsIssue && <KeyRow />}
+      {showsIssue ? <IssuePanel /> : layout !== 'minimal' && <CursorHelpRow />}
+      {isTyping && !showsIssue && <KeyRow hasHideKey={layout !== 'compact'} />}
     </View>
   );
 }

@@ -46,6 +46,7 @@ export function TableScreen({
     value: table,
     isCurrent,
     hasFailed,
+    retry,
   } = useAsyncResult(loadTable, selection.filter === '' ? 0 : FILTER_DELAY_MS);
   const omittedNote = table?.omittedColumnCount
     ? `${formatCount(table.omittedColumnCount, 'more column')} will not be shown or exported.`
@@ -76,11 +77,7 @@ export function TableScreen({
       </View>
       {(table === null || hasFailed) && (
         <EmptyState icon="table-off" message="The table was not built.">
-          <ActionButton
-            mode="contained-tonal"
-            label="Try again"
-            onPress={() => setSelection({ ...selection })}
-          />
+          <ActionButton mode="contained-tonal" label="Try again" onPress={retry} />
         </EmptyState>
       )}
       {table?.rowCount === 0 && (

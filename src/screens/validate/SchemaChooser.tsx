@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { isHttpUrl } from '../../engine/schemas/schemaLocations';
 import type { SchemaChoice } from '../../storage/recentsStorage';
@@ -60,6 +60,7 @@ export function SchemaChooser(): ReactElement {
       : null;
 
   function handleRun(): void {
+    Keyboard.dismiss();
     setHasTriedToRun(true);
     if (source === 'file' && files.length === 0) run(applyRemedy({ kind: 'pickFile' }));
     else if (urlError === null) run(runValidation());

@@ -1,21 +1,24 @@
 import {
   type ReactElement,
-  useCallback,
+  memo,
   useEffect,
   useEffectEvent,
   useMemo,
   useRef,
   useState,
 } from 'react';
-import { type ListRenderItemInfo, View, VirtualizedList } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import type { RowPage } from '../../engine/rowPage';
+import { ActionButton } from '../ActionButton';
 import { commonStyles } from '../commonStyles';
+import { EmptyState } from '../EmptyState';
 import { useAsyncResult } from '../useAsyncResult';
 import { FastScroller } from './FastScroller';
 import { clampNumber, useScrollWindow } from './useScrollWindow';
 
 /** Rows are loaded from one block before the viewport's to two blocks after it. */
 const BLOCK_ROW_COUNT = 40;
+const OVERSCAN_ROW_COUNT = 12;
 const MIN_FAST_SCROLL_ROW_COUNT = 300;
 
 export type RowLoader<Row> = (firstRow: number, rowCount: number) => Promise<RowPage<Row>>;
@@ -33,6 +36,19 @@ interface PagedListProps<Row> {
   readonly renderContainer?: (list: ReactElement) => ReactElement;
 }
 
+interface RowSlotProps<Row> extends Pick<PagedListProps<Row>, 'renderRow'> {
+  readonly row: Row;
+  readonly top: number;
+  readonly height: number;
+}
+
+function PositionedRow<Row>({ row, renderRow, top, height }: RowSlotProps<Row>): ReactElement {
+  return <View style={[styles.slot, { top, height }]}>{renderRow(row)}</View>;
+}
+
+// `memo` drops the type parameter.
+const RowSlot = memo(PositionedRow) as typeof PositionedRow;
+
 /** A list of equally tall rows that stay in the engine. Only those near the viewport are loaded. */
 export function PagedList<Row>(props: PagedListProps<Row>): ReactElement {
   const { testID, rowHeight, loadRows, renderRow, scrollRequest, renderContainer } = props;
@@ -45,7 +61,7 @@ export function PagedList<Row>(props: PagedListProps<Row>): ReactElement {
       (async () => ({ ...(await loadRows(firstRow, 4 * BLOCK_ROW_COUNT)), firstRow, loadRows })),
     [loadRows, firstRow],
   );
-  const { value: page } = useAsyncResult(loadPage);
+  const { value: page, hasFailed, retry } = useAsyncResult(loadPage);
   const totalCount = page?.totalCount ?? 0;
   const isCurrent = page?.loadRows === loadRows;
   const maxTopRow = Math.max(0, totalCount - height / rowHeight);
@@ -71,24 +87,39 @@ export function PagedList<Row>(props: PagedListProps<Row>): ReactElement {
     revealRow(scrollRequest.rowIndex);
   }, [isCurrent, scrollRequest]);
 
-  const renderItem = useCallback(
-    ({ item: rowIndex }: ListRenderItemInfo<number>) => {
-      const row = page?.rows[rowIndex - page.firstRow];
-      return <View style={{ height: rowHeight }}>{row !== undefined && renderRow(row)}</View>;
-    },
-    [page, renderRow, rowHeight],
+  if (hasFailed) {
+    return (
+      <EmptyState icon="alert-outline" message="These rows could not be loaded.">
+        <ActionButton mode="contained-tonal" label="Try again" onPress={retry} />
+      </EmptyState>
+    );
+  }
+
+  const slots: ReactElement[] = [];
+  const endRow = Math.min(
+    topRow + height / rowHeight + OVERSCAN_ROW_COUNT,
+    windowStart + windowRowCount,
   );
+  for (let index = Math.max(windowStart, topRow - OVERSCAN_ROW_COUNT); index < endRow; index++) {
+    const row = page?.rows[index - page.firstRow];
+    if (row === undefined) continue;
+    slots.push(
+      <RowSlot
+        key={index}
+        row={row}
+        renderRow={renderRow}
+        top={(index - windowStart) * rowHeight}
+        height={rowHeight}
+      />,
+    );
+  }
 
   const list = (
-    <VirtualizedList
+    <ScrollView
       ref={listRef}
       testID={testID}
-      data={windowRowCount}
-      getItemCount={() => windowRowCount}
-      getItem={(_data, index) => windowStart + index}
-      getItemLayout={(_data, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
-      keyExtractor={String}
-      renderItem={renderItem}
+      style={commonStyles.fill}
+      contentContainerStyle={{ height: windowRowCount * rowHeight }}
       onScroll={handleScroll}
       onContentSizeChange={handleContentSizeChange}
       // A list on a covered screen can report no height.
@@ -96,11 +127,11 @@ export function PagedList<Row>(props: PagedListProps<Row>): ReactElement {
         nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height)
       }
       scrollEventThrottle={32}
-      windowSize={3}
-      initialNumToRender={14}
-      maxToRenderPerBatch={14}
       keyboardShouldPersistTaps="handled"
-    />
+      onScrollBeginDrag={() => Keyboard.dismiss()}
+    >
+      {slots}
+    </ScrollView>
   );
   return (
     // Rows of an older version hold offsets that no longer apply, so they take no taps.
@@ -116,3 +147,5 @@ export function PagedList<Row>(props: PagedListProps<Row>): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ slot: { position: 'absolute', left: 0, right: 0 } });
