@@ -104,6 +104,13 @@ describe('key, unique and keyref', () => {
     ).toEqual(['unresolved-keyref']);
   });
 
+  it('takes no key from an attribute that a wildcard left unchecked', async () => {
+    const schema = await compileBody(
+      writeRoot('<xs:anyAttribute processContents="lax"/>', writeConstraint('key', '.', '@n')),
+    );
+    expect(listCodes(schema, '<r n="1"/>')).toEqual(['invalid-key-field']);
+  });
+
   it('finds the one bad reference among 100,000', async () => {
     const records = Array.from(
       { length: 100_000 },

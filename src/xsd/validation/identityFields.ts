@@ -66,7 +66,8 @@ export class FieldReader {
       const name = table.getAttributeName(attribute);
       if (table.isNamespaceDeclaration(attribute) || !matchesNameTest(test, name)) continue;
       const { assessment, valueRule } = rule.getAttributeRule(name);
-      if (assessment === 'skip') continue;
+      // An attribute that a wildcard let through unchecked has no type, and so no value.
+      if (assessment === 'skip' || assessment === 'lax') continue;
       const type = valueRule?.type ?? ANY_SIMPLE_TYPE;
       values.push(this.createValue(element, attribute, type, table.getAttributeValue(attribute)));
     }
