@@ -57,9 +57,10 @@ function findLatestRevisions(fileNames: string[]): Map<string, number> {
   return revisions;
 }
 
+/** Most recent first. */
 export async function listDrafts(files: PrivateFiles): Promise<Draft[]> {
   const revisions = findLatestRevisions(await files.listFiles());
-  return Promise.all(
+  const drafts = await Promise.all(
     Array.from(revisions, async ([id, revision]) => {
       const json = await files
         .readFile(`${id}.${revision}.json`)
@@ -67,6 +68,7 @@ export async function listDrafts(files: PrivateFiles): Promise<Draft[]> {
       return { id, ...(parseRecord(recordSchema, json)?.draft ?? RECOVERED_METADATA) };
     }),
   );
+  return drafts.sort((left, right) => (right.savedAt ?? '').localeCompare(left.savedAt ?? ''));
 }
 
 export async function readDraftData(files: PrivateFiles, id: string): Promise<Uint8Array> {

@@ -34,6 +34,7 @@ export function createAppStore(platform: Platform, navigator: Navigator): AppSto
     enqueueFileTask: pLimit(1),
     enqueueHistoryTask: pLimit(1),
     enqueueClose: pLimit(1),
+    pendingOpenKeys: new Set(),
   };
 
   const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch, Services>(

@@ -31,6 +31,8 @@ export interface Services {
   readonly enqueueHistoryTask: LimitFunction;
   /** Keeps two requests to leave a document from asking at once. */
   readonly enqueueClose: LimitFunction;
+  /** The URIs of the files, and the ids of the drafts, that are being opened. */
+  readonly pendingOpenKeys: Set<string>;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -13,7 +13,7 @@ export interface DocumentContents {
   readonly sizeBytes: number;
   /** The text that counts as unmodified. Null if the file does not hold any version of it. */
   readonly savedText: Text | null;
-  /** What the file held when it was last read or written. Null if that is unknown. */
+  /** What the file held when it was last read or written. Null without a file. */
   readonly fileBytes: Uint8Array | null;
   readonly hasMixedLineEndings: boolean;
 }
@@ -36,6 +36,8 @@ export interface DocumentState extends OpenDocument {
   readonly selection: TextRange;
   readonly isModified: boolean;
   readonly isSaving: boolean;
+  /** The bytes of a write that failed, of which the file may hold a prefix. */
+  readonly failedWriteBytes: Uint8Array | null;
 }
 
 export const EMPTY_CONTENTS: DocumentContents = {
@@ -63,6 +65,7 @@ const initialState: DocumentState = {
   selection: { start: 0, end: 0 },
   isModified: false,
   isSaving: false,
+  failedWriteBytes: null,
 };
 
 interface SavedFile {
@@ -111,11 +114,14 @@ export const documentSlice = createSlice({
         ...payload,
         name: payload.handle.name,
         draftVersion: null,
+        failedWriteBytes: null,
         hasMixedLineEndings: state.hasMixedLineEndings && payload.fileBytes === state.fileBytes,
       }),
-    /** The file now holds these bytes, or unknown ones, and no longer the saved text. */
-    fileDiverged: (state, { payload }: PayloadAction<Uint8Array | null>) =>
-      updateState(state, { savedText: null, fileBytes: payload }),
+    /** The file now holds these bytes, and no longer the saved text. */
+    fileDiverged: (state, { payload }: PayloadAction<Uint8Array>) =>
+      updateState(state, { savedText: null, fileBytes: payload, failedWriteBytes: null }),
+    writeFailed: (state, { payload }: PayloadAction<Uint8Array>) =>
+      updateState(state, { savedText: null, failedWriteBytes: payload }),
   },
 });
 
@@ -128,4 +134,5 @@ export const {
   savingChanged,
   documentSaved,
   fileDiverged,
+  writeFailed,
 } = documentSlice.actions;

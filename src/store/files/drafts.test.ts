@@ -197,3 +197,46 @@ describe.each([
     180_000,
   );
 });
+
+it('asks once to restore after a double tap on a recent file', async () => {
+  const app = await restartApp(await launchWithDraft());
+  await Promise.all([app.openFile('a.xml'), app.openFile('a.xml')]);
+  await app.answerPrompt('Restore');
+  expect(app.prompt).toBeUndefined();
+});
+
+it('opens a draft once after a double tap on its card', async () => {
+  const app = await restartApp(await launchWithDraft());
+  app.startCommand(openDraft(app.libraryEntries[0].draft));
+  await app.runCommand(openDraft(app.libraryEntries[0].draft));
+  expect([app.text, app.prompt]).toEqual(['<r>new</r>', undefined]);
+});
+
+describe('an unreadable draft', () => {
+  async function openWithoutDraft() {
+    const app = await restartApp(await launchWithDraft());
+    app.device.beforeOperation = operation => {
+      if (operation === 'private.readFile') throw new Error('EIO');
+    };
+    await app.openFile('a.xml');
+    await app.answerPrompt('Open the file');
+    app.device.beforeOperation = () => undefined;
+    return app;
+  }
+
+  it('is kept, and does not lock its file', async () => {
+    const app = await openWithoutDraft();
+    expect([app.text, app.state.library.drafts.length]).toEqual(['<r>old</r>', 1]);
+  });
+
+  it('is not offered in place of a later draft', async () => {
+    const app = await openWithoutDraft();
+    vi.setSystemTime(Date.now() + 1000);
+    await app.replaceText('old', 'newest');
+    await app.runCommand(autosaveBeforeSuspend());
+    const restarted = await restartApp(app);
+    await restarted.openFile('a.xml');
+    await restarted.answerPrompt('Restore');
+    expect(restarted.text).toBe('<r>newest</r>');
+  });
+});

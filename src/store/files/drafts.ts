@@ -78,12 +78,18 @@ export function updateDraft(): AsyncThunk {
   };
 }
 
+/** A restored draft keeps its id, so this also finds the backups from before a restart. */
+export function getBackupIdPrefix(documentId: string): string {
+  return `${documentId}-backup-`;
+}
+
 /** Stores the bytes that Save is about to overwrite, and resolves with the id. Must run inside the file queue. */
 export function storeBackup(fileBytes: Uint8Array): AsyncThunk<string> {
   return async (dispatch, getState, { platform }) => {
+    const { document } = getState();
     const draft = createDraft({
-      ...getState().document,
-      id: nanoid(),
+      ...document,
+      id: getBackupIdPrefix(document.id) + nanoid(),
       fileBytes: null,
       sizeBytes: fileBytes.length,
     });

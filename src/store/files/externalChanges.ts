@@ -1,5 +1,10 @@
 import { MAX_DOCUMENT_BYTES } from '../../xml/limits';
-import { type DocumentContents, documentReloaded, fileDiverged } from '../document/documentSlice';
+import {
+  type DocumentContents,
+  documentReloaded,
+  type DocumentState,
+  fileDiverged,
+} from '../document/documentSlice';
 import { toastShown } from '../feedback/feedbackSlice';
 import { askUser } from '../feedback/prompts';
 import type { AsyncThunk } from '../types';
@@ -12,6 +17,15 @@ function decodeIfPossible(fileBytes: Uint8Array, encoding: string): DocumentCont
   } catch {
     return null;
   }
+}
+
+/** Whether the file's `bytes` are neither what the app last saw nor what a failed write left. */
+export function isExternalChange(
+  { fileBytes, failedWriteBytes }: DocumentState,
+  bytes: Uint8Array,
+): boolean {
+  if (fileBytes && areBytesEqual(bytes, fileBytes)) return false;
+  return !failedWriteBytes || !areBytesEqual(bytes, failedWriteBytes.subarray(0, bytes.length));
 }
 
 /**
@@ -52,11 +66,11 @@ export function resolveExternalChange(
 /** Runs when the app returns to the foreground. */
 export function checkForExternalChange(): AsyncThunk {
   return async (dispatch, getState, { platform, editor }) => {
-    const { handle, fileBytes } = getState().document;
-    if (!handle || !fileBytes) return;
+    const { handle, fileBytes, isSaving } = getState().document;
+    if (!handle || isSaving) return;
     // A file that cannot be read now is reported by Save, where it matters.
     const file = await platform.userFiles.readFile(handle, MAX_DOCUMENT_BYTES).catch(() => null);
-    if (!file || areBytesEqual(file.bytes, fileBytes)) return;
+    if (!file || !isExternalChange(getState().document, file.bytes)) return;
     await editor.flushEdits();
     const { document, feedback } = getState();
     const isBusy = document.isSaving || feedback.prompts.length > 0;

@@ -36,14 +36,23 @@ export function openSample(sample: Sample): AsyncThunk<boolean> {
   });
 }
 
+/** Ignores a repeated request, such as a double tap, while the one for `key` is pending. */
+export function openOnce(key: string, open: AsyncThunk): AsyncThunk {
+  return async (dispatch, _getState, { pendingOpenKeys }) => {
+    if (pendingOpenKeys.has(key)) return;
+    pendingOpenKeys.add(key);
+    await dispatch(open).finally(() => pendingOpenKeys.delete(key));
+  };
+}
+
 /** Opens a draft on its own, as a new document unless `file` ties it to one. */
 export function openDraft(
   draft: Draft,
   file?: Pick<OpenDocument, 'handle' | 'fileBytes'>,
-): AsyncThunk<boolean> {
-  return async dispatch => {
+): AsyncThunk {
+  return openOnce(draft.id, async dispatch => {
     const contents = await dispatch(showProgress('Opening…', () => dispatch(readDraft(draft))));
     const { id, name, sampleId } = draft;
-    return dispatch(showDocument({ ...contents, ...file, id, name, sampleId, savedText: null }));
-  };
+    await dispatch(showDocument({ ...contents, ...file, id, name, sampleId, savedText: null }));
+  });
 }

@@ -12,7 +12,7 @@ import {
   EMPTY_CONTENTS,
   type OpenDocument,
 } from '../document/documentSlice';
-import { getErrorMessage } from '../feedback/errors';
+import { getErrorMessage, reportError } from '../feedback/errors';
 import { toastShown } from '../feedback/feedbackSlice';
 import { askUser } from '../feedback/prompts';
 import { showProgress } from '../feedback/tasks';
@@ -23,7 +23,7 @@ import { restoreSchemaChoice } from '../validation/validationCommands';
 import { closeDocument } from './closeDocument';
 import { discardDraft, readDraft } from './drafts';
 import { checkReportedSize, decodeKnownFile, getChecksum, isEncodingError } from './fileContents';
-import { openDraft, showDocument } from './newDocument';
+import { openDraft, openOnce, showDocument } from './newDocument';
 
 // prettier-ignore
 const OPEN_AS_ENCODINGS = new Map([
@@ -37,6 +37,19 @@ const OPEN_AS_ENCODINGS = new Map([
   ['euc-kr', 'Korean'], ['macintosh', 'Western'],
 ].map(([encoding, script]) => [`${formatEncoding(encoding)} (${script})`, encoding]));
 
+function confirmOpenWithoutDraft({ name }: Draft): AsyncThunk<boolean> {
+  return async dispatch => {
+    const choice = await dispatch(
+      askUser({
+        title: 'Cannot read unsaved changes',
+        message: `${name} has unsaved changes that cannot be read now. They will be kept.`,
+        choices: ['Open the file', 'Cancel'],
+      }),
+    );
+    return choice === 'Open the file';
+  };
+}
+
 /**
  * Resolves with the fields that the draft replaces (none if it is discarded), or null to cancel.
  * The document opens only afterwards, so no autosave can overwrite the draft in the meantime.
@@ -47,7 +60,8 @@ function offerRestore(
   fileBytes: Uint8Array,
 ): AsyncThunk<Partial<OpenDocument> | null> {
   return async dispatch => {
-    const contents = await dispatch(readDraft(draft));
+    const contents = await dispatch(readDraft(draft)).catch(() => null);
+    if (!contents) return (await dispatch(confirmOpenWithoutDraft(draft))) ? {} : null;
     const warning =
       draft.fileChecksum === getChecksum(fileBytes)
         ? ''
@@ -79,7 +93,8 @@ function showFile(
     if (!(await dispatch(showDocument({ ...contents, ...restored, handle, name: handle.name }))))
       return;
     dispatch(addRecentFile({ handle, sizeBytes: bytes.length, encoding }));
-    await dispatch(restoreSchemaChoice());
+    // Opening must finish even if the engine never starts.
+    dispatch(restoreSchemaChoice()).catch((error: unknown) => dispatch(reportError(error)));
   };
 }
 
@@ -148,7 +163,7 @@ function resolveReadFailure(handle: FileHandle, error: unknown): AsyncThunk {
 }
 
 export function openFile(handle: FileHandle): AsyncThunk {
-  return async (dispatch, getState, { platform }) => {
+  return openOnce(handle.uri, async (dispatch, getState, { platform }) => {
     const readFile = async (): Promise<FileContents> => {
       checkReportedSize(handle.sizeBytes);
       return platform.userFiles.readFile(handle, MAX_DOCUMENT_BYTES);
@@ -162,7 +177,7 @@ export function openFile(handle: FileHandle): AsyncThunk {
       );
     }
     dispatch(releaseUnusedFiles([handle]));
-  };
+  });
 }
 
 export function pickAndOpenFile(filter: FileFilter): AsyncThunk {

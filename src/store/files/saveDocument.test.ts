@@ -3,6 +3,7 @@ import { launchApp, launchWithFile } from '../../../test/support/headlessApp';
 import { MemoryDevice } from '../../../test/support/memoryDevice';
 import { FileAccessError } from '../../platform/files';
 import { pasteText, undoEdit } from '../document/editCommands';
+import { closeDocument } from './closeDocument';
 import { checkForExternalChange } from './externalChanges';
 import { createDocument, openDraft } from './newDocument';
 import { copyDocument } from './outputCommands';
@@ -236,4 +237,32 @@ it('offers Share for a copy that is too large for the clipboard', async () => {
   await app.runCommand(copyDocument());
   await app.answerPrompt('Share');
   expect(Buffer.from(app.device.sharedFiles[0].bytes).toString()).toBe('<r>old</r>');
+});
+
+describe('the next Save after a failed write', () => {
+  async function failSave(pattern) {
+    const app = await launchWithEdit();
+    failOperations(app.device, pattern);
+    await app.runCommand(saveDocument());
+    await app.answerPrompt('Cancel');
+    app.device.beforeOperation = () => undefined;
+    return app;
+  }
+
+  it('still notices a change by another app', async () => {
+    const app = await failSave(/user.writeFile/);
+    app.device.putFile('a.xml', '<r>theirs</r>');
+    await app.runCommand(saveDocument());
+    expect(app.prompt?.title).toBe('Changed by another app');
+  });
+
+  it('keeps the only copy of the old bytes if the edits were discarded', async () => {
+    const app = await failSave(/writeAfterTruncation/);
+    await app.runCommand(closeDocument());
+    await app.answerPrompt('Discard');
+    await app.openFile('a.xml');
+    await app.answerPrompt('Open it anyway');
+    await app.runCommand(saveDocument());
+    expect(app.state.library.drafts).toMatchObject([{ kind: 'backup' }]);
+  });
 });

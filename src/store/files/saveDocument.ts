@@ -1,7 +1,7 @@
 import { FileAccessError, type FileHandle, type UserFiles } from '../../platform/files';
 import { LINE_ENDING_NAMES } from '../../xml/encoding/fileFormat';
 import { MAX_DOCUMENT_BYTES } from '../../xml/limits';
-import { documentSaved, fileDiverged, savingChanged } from '../document/documentSlice';
+import { documentSaved, savingChanged, writeFailed } from '../document/documentSlice';
 import { getErrorMessage } from '../feedback/errors';
 import { toastShown } from '../feedback/feedbackSlice';
 import { askUser } from '../feedback/prompts';
@@ -9,9 +9,9 @@ import { showProgress } from '../feedback/tasks';
 import { addRecentFile } from '../library/libraryCommands';
 import type { AsyncThunk } from '../types';
 import { autosaveDocument } from './autosave';
-import { deleteDraft, storeBackup, updateDraft } from './drafts';
+import { deleteDraft, getBackupIdPrefix, storeBackup, updateDraft } from './drafts';
 import { type EncodedText, encodeOutput } from './encodeOutput';
-import { resolveExternalChange } from './externalChanges';
+import { isExternalChange, resolveExternalChange } from './externalChanges';
 import { areBytesEqual } from './fileContents';
 
 export const XML_MIME_TYPE = 'text/xml';
@@ -46,8 +46,9 @@ function completeSave(handle: FileHandle, { text, bytes }: EncodedText): AsyncTh
     dispatch(documentSaved({ handle, savedText: text, fileBytes: bytes }));
     dispatch(addRecentFile({ handle, sizeBytes: bytes.length, schemaChoice: validation.choice }));
     await dispatch(updateDraft()).catch(ignoreDraftError);
+    // A backup that another document left may be the only copy of the file's old contents.
     for (const { id, kind, uri } of library.drafts) {
-      if (kind === 'backup' && uri === handle.uri)
+      if (kind === 'backup' && uri === handle.uri && id.startsWith(getBackupIdPrefix(document.id)))
         await dispatch(deleteDraft(id)).catch(ignoreDraftError);
     }
     dispatch(toastShown(platform.userFiles.describeSave(handle) + lineEndingNote));
@@ -60,7 +61,7 @@ function overwriteFile(handle: FileHandle, output: EncodedText, oldBytes: Uint8A
     enqueueFileTask(async () => {
       await dispatch(updateDraft()).catch(ignoreDraftError);
       // After a failed write the file holds a fragment, and the earlier backup is the one to keep.
-      const isIntact = getState().document.fileBytes !== null && oldBytes.length > 0;
+      const isIntact = getState().document.failedWriteBytes === null && oldBytes.length > 0;
       const backupId = isIntact
         ? await dispatch(storeBackup(oldBytes)).catch(ignoreDraftError)
         : null;
@@ -70,7 +71,7 @@ function overwriteFile(handle: FileHandle, output: EncodedText, oldBytes: Uint8A
         isWritten = true;
         await verifyFile(userFiles, handle, output.bytes);
       } catch (error) {
-        if (isWritten || !isAccessRefused(error)) dispatch(fileDiverged(null));
+        if (isWritten || !isAccessRefused(error)) dispatch(writeFailed(output.bytes));
         else if (backupId !== null) await dispatch(deleteDraft(backupId)).catch(ignoreDraftError);
         throw error;
       }
@@ -112,7 +113,7 @@ function reportSaveFailure(error: unknown, output: EncodedText): AsyncThunk {
 
 function saveToOwnFile(output: EncodedText): AsyncThunk {
   return async (dispatch, getState, { platform: { userFiles } }) => {
-    const { handle, fileBytes } = getState().document;
+    const { handle } = getState().document;
     if (!handle) return dispatch(saveToNewFile(output));
     try {
       const file = await dispatch(
@@ -120,7 +121,7 @@ function saveToOwnFile(output: EncodedText): AsyncThunk {
       );
       if (file.bytes.length > MAX_DOCUMENT_BYTES)
         throw new Error('Another app has made the file too large to replace safely.');
-      const hasChanged = fileBytes !== null && !areBytesEqual(file.bytes, fileBytes);
+      const hasChanged = isExternalChange(getState().document, file.bytes);
       if (hasChanged && !(await dispatch(resolveExternalChange(file.bytes, 'Overwrite')))) return;
       await dispatch(
         showProgress('Saving…', () => dispatch(overwriteFile(file.handle, output, file.bytes))),
