@@ -87,7 +87,10 @@ class SchemaLoader {
     entries.push(...new Set(await this.readRequiredDocuments(plan.entryLocations)));
     this.picked = new PickedSchemas(await this.readRequiredDocuments(plan.pickedLocations));
     const usedNamespaces = findUsedNamespaces(table);
-    const hints = readSchemaHints(table).filter(hint => usedNamespaces.has(hint.namespace));
+    const allHints = readSchemaHints(table);
+    const usedHints = allHints.filter(hint => usedNamespaces.has(hint.namespace));
+    // With a misspelt namespace no hint applies, but its schema is still needed to say so.
+    const hints = usedHints.length > 0 ? usedHints : allHints;
     this.addPickedEntries(table, usedNamespaces, hints);
 
     let schemaSet = await this.compileEntries();
@@ -132,16 +135,24 @@ class SchemaLoader {
         this.picked.findDocument({ ...hint, kind: 'import' }, this.plan.documentLocation),
       ),
     );
-    for (const document of new Set(this.picked.chooseEntries(root, usedNamespaces))) {
-      const index = this.entries.findIndex(entry => areAlternatives(entry, document));
-      if (index < 0) {
-        this.entries.push(document);
-      } else if (hinted.has(document)) {
-        this.entries[index] = document;
-      } else if (!hinted.has(this.entries[index])) {
+    const candidates = [...new Set(this.picked.chooseEntries(root, usedNamespaces))];
+    const referenced = new Set<SchemaDocument>();
+    for (const document of candidates) {
+      const isVersion = (other: SchemaDocument): boolean => areAlternatives(other, document);
+      let entry = this.entries.find(isVersion);
+      if (!entry) {
+        const versions = candidates.filter(isVersion);
+        entry =
+          versions.find(version => referenced.has(version)) ??
+          versions.find(version => hinted.has(version)) ??
+          document;
+        this.entries.push(entry);
+        this.picked.collectReferencedDocuments(entry, referenced);
+      }
+      if (entry !== document && !hinted.has(entry) && !referenced.has(entry)) {
         this.issues.set(
           document.location,
-          createUnusedSchemaWarning(document.fileName, this.entries[index].fileName),
+          createUnusedSchemaWarning(document.fileName, entry.fileName),
         );
       }
     }

@@ -68,6 +68,19 @@ export class PickedSchemas {
     return [entries, mainDocuments].find(candidates => candidates.length > 0) ?? [...documents];
   }
 
+  /** Adds to `referenced` the documents that `entry` includes or imports, at any depth. */
+  collectReferencedDocuments(entry: SchemaDocument, referenced: Set<SchemaDocument>): void {
+    const referrers = [entry];
+    for (const { location, summaries } of referrers) {
+      for (const reference of summaries.flatMap(({ references }) => references)) {
+        const document = this.findDocument(reference, location);
+        if (!document || referenced.has(document)) continue;
+        referenced.add(document);
+        referrers.push(document);
+      }
+    }
+  }
+
   private findByPath(
     { kind, namespace, schemaLocation }: SchemaReference,
     baseLocation: string,

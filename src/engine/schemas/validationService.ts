@@ -5,6 +5,7 @@ import { type Job, runJob } from '../../xml/job';
 import { NO_NODE, NodeKind } from '../../xml/nodeTable';
 import { readSchemaHints, validateDocument } from '../../xsd';
 import type { EngineContext } from '../engineContext';
+import type { EngineDocument } from '../engineDocument';
 import { findAnchoredNode, type NodeAnchor } from '../nodeAnchor';
 import type { Snapshot } from '../snapshot';
 import { type LoadedSchemas, loadSchemas, type SchemaPlan } from './loadSchemas';
@@ -33,6 +34,20 @@ interface SnapshotResults {
   validation?: ElementValidation;
 }
 
+interface SchemaLoad {
+  readonly plan: SchemaPlan;
+  readonly vocabularyKey: string;
+  readonly result: Promise<LoadedSchemas>;
+}
+
+/** The root name and the namespaces, which decide which of a plan's schemas are loaded. */
+function getVocabularyKey({ table, parseResult }: Snapshot): string {
+  if (parseResult.fatalError) return '';
+  const { namespaceUri, localName } = table.getName(table.rootElement);
+  const namespaces = new Set(table.names.map(name => name.namespaceUri));
+  return JSON.stringify([namespaceUri, localName, ...[...namespaces].sort()]);
+}
+
 function findDiagnostic<Found extends Diagnostic>(
   diagnostics: readonly Found[],
   issue: IssueKey,
@@ -45,7 +60,31 @@ function findDiagnostic<Found extends Diagnostic>(
 
 export function createValidationService(context: EngineContext): ValidationService {
   const cachedResults = new WeakMap<Snapshot, SnapshotResults>();
-  let latestLoad: Promise<unknown> = Promise.resolve();
+  const schemaLoads = new WeakMap<EngineDocument, SchemaLoad>();
+
+  async function replaceSchemas(plan: SchemaPlan | null): Promise<boolean> {
+    const { document, host } = context;
+    if (!plan) {
+      schemaLoads.delete(document);
+      document.schemas = null;
+      return false;
+    }
+    const snapshot = document.getSnapshot();
+    const result = loadSchemas(plan, snapshot.table, host.readSchema);
+    schemaLoads.set(document, { plan, vocabularyKey: getVocabularyKey(snapshot), result });
+    const schemas = await result;
+    if (schemaLoads.get(document)?.result === result) document.schemas = schemas;
+    return schemas.schema !== undefined;
+  }
+
+  /** Waits for a pending load, or loads again if edits have changed which schemas are needed. */
+  async function prepareSchemas(snapshot: Snapshot): Promise<void> {
+    const load = schemaLoads.get(context.document);
+    if (!load || snapshot.parseResult.fatalError) return;
+    await (load.vocabularyKey === getVocabularyKey(snapshot)
+      ? load.result
+      : replaceSchemas(load.plan));
+  }
 
   function getResults(snapshot: Snapshot, target: NodeAnchor | null): SnapshotResults {
     const { table } = snapshot;
@@ -102,24 +141,17 @@ export function createValidationService(context: EngineContext): ValidationServi
   }
 
   return {
-    async loadSchemas(plan) {
-      const { document, host } = context;
-      const load = plan
-        ? loadSchemas(plan, document.getSnapshot().table, host.readSchema)
-        : Promise.resolve(null);
-      latestLoad = load;
-      const schemas = await load;
-      if (latestLoad === load) document.schemas = schemas;
-      return schemas?.schema !== undefined;
-    },
+    loadSchemas: replaceSchemas,
     listSchemaHints: () =>
       readSchemaHints(context.document.getSnapshot().table).map(hint => hint.schemaLocation),
-    runValidation: target =>
-      context.runTask(createSnapshotReport(context.document.getSnapshot(), target)),
+    async runValidation(target) {
+      const snapshot = context.document.getSnapshot();
+      await prepareSchemas(snapshot);
+      return context.runTask(createSnapshotReport(snapshot, target));
+    },
     async runLiveValidation(target) {
-      const { document } = context;
-      const snapshot = document.getSnapshot();
-      await latestLoad;
+      const snapshot = context.document.getSnapshot();
+      await prepareSchemas(snapshot);
       return context.runInSlices(createSnapshotReport(snapshot, target), () =>
         context.document.isCurrent(snapshot),
       );

@@ -60,6 +60,12 @@ export class EngineClient implements PageClient {
     if (validation.loadedPlan) this.connection?.endpoint.notify.loadSchemas(validation.loadedPlan);
   }
 
+  /** Also cancels a running task, which may be loading them. */
+  unloadSchemas(): void {
+    this.cancelTask();
+    this.connection?.endpoint.notify.loadSchemas(null);
+  }
+
   sendChanges(changes: readonly TextChange[]): void {
     this.connection?.endpoint.notify.applyChanges(changes);
   }
@@ -119,9 +125,13 @@ export function registerEngineSync(startListening: StartListening): void {
     predicate: (_action, state, previous) =>
       state.document.loadCount !== previous.document.loadCount,
     effect: (action, { extra }) => {
-      if (documentReplaced.match(action)) extra.schemaDocuments.clearPickedFiles();
+      if (documentReplaced.match(action)) extra.schemaDocuments.setPickedDocuments(new Map());
       extra.engine.cancelTask();
       extra.engine.sendDocument();
     },
+  });
+  startListening({
+    predicate: (_action, state, previous) => state.validation.choice !== previous.validation.choice,
+    effect: (_action, { extra }) => extra.engine.unloadSchemas(),
   });
 }

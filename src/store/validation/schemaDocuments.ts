@@ -17,8 +17,8 @@ export class SchemaDocuments {
 
   constructor(private readonly platform: Platform) {}
 
-  /** Reads `files` afresh, in place of those picked before. Resolves with their locations. */
-  async readPickedFiles(files: readonly FileHandle[]): Promise<string[]> {
+  /** Reads `files` afresh. Resolves with their schema documents, by location. */
+  async readPickedFiles(files: readonly FileHandle[]): Promise<Map<string, SchemaReadResult>> {
     const documents = new Map<string, SchemaReadResult>();
     for (const [index, handle] of files.entries()) {
       // Files from different directories can have the same name.
@@ -37,8 +37,11 @@ export class SchemaDocuments {
         });
       }
     }
+    return documents;
+  }
+
+  setPickedDocuments(documents: Map<string, SchemaReadResult>): void {
     this.pickedDocuments = documents;
-    return [...documents.keys()];
   }
 
   /** Adds a schema that ships with the app. Returns its location. */
@@ -46,10 +49,6 @@ export class SchemaDocuments {
     const location = createPickedLocation(fileName);
     this.pickedDocuments.set(location, { location, text });
     return location;
-  }
-
-  clearPickedFiles(): void {
-    this.pickedDocuments = new Map();
   }
 
   clearFetchedSchemas(): void {

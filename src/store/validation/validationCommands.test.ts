@@ -1,10 +1,12 @@
 import { zipSync } from 'fflate';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { launchApp, launchWithFile } from '../../../test/support/headlessApp';
-import { ORDER, ORDER_SCHEMA } from '../../../test/support/orderFixtures';
+import { ORDER, ORDER_SCHEMA, XSI_DECLARATION } from '../../../test/support/orderFixtures';
+import { applyFix } from '../check/fixCommands';
 import { checkDocument } from '../check/liveCheck';
-import { pickSchemaFiles, runValidation } from './validationCommands';
-import { schemaChoiceChanged } from './validationSlice';
+import { cancelEngineTask } from '../feedback/tasks';
+import { applyRemedy, pickSchemaFiles, runValidation } from './validationCommands';
+import { schemaChoiceChanged, targetChanged } from './validationSlice';
 
 const URL = 'https://schemas.example/order.xsd';
 
@@ -42,6 +44,13 @@ describe('a fetched schema', () => {
     await app.replaceText('new', 'neu');
     await app.runCommand(checkDocument());
     expect([app.state.check.verdict, app.device.fetchedUrls.length]).toEqual(['invalid', 1]);
+  });
+
+  it('stays chosen when another schema is added to it', async () => {
+    const app = await validateWithUrl();
+    app.device.chosenNames = [app.device.putFile('other.xsd', ORDER_SCHEMA).name];
+    await app.runCommand(applyRemedy({ kind: 'addSchema' }));
+    expect(app.state.validation.choice.source).toBe('url');
   });
 
   it('is remembered with the recent file, but waits for Run', async () => {
@@ -85,4 +94,70 @@ it.each([
 ])('names an archive that %s', async (_fault, createArchive, message) => {
   const { report } = (await validateWithFile('s.zip', createArchive())).state.validation;
   expect(report).toMatchObject({ verdict: 'schemaFailed', issues: [{ message }] });
+});
+
+describe('changing the schema choice', () => {
+  async function startSlowRun() {
+    const app = await validateWithFile('order.xsd', ORDER_SCHEMA.replace('"new"', '"open"'));
+    let resolveRead;
+    app.device.beforeOperation = operation =>
+      operation === 'user.readFile' ? new Promise(resolve => (resolveRead = resolve)) : undefined;
+    await app.runCommand(runValidation());
+    const finishRead = () => {
+      resolveRead();
+      return app.waitUntilIdle();
+    };
+    return { app, finishRead };
+  }
+
+  it('withdraws the live verdict of the earlier schema', async () => {
+    const app = await validateWithUrl();
+    await app.runCommand(schemaChoiceChanged({ source: 'none' }));
+    expect(app.state.check.verdict).toBe('wellFormed');
+  });
+
+  it('drops the result of a Run that was started before', async () => {
+    const { app, finishRead } = await startSlowRun();
+    await app.runCommand(schemaChoiceChanged({ source: 'url', url: URL }));
+    await finishRead();
+    expect(app.state.validation.report).toBeNull();
+  });
+
+  it('is not undone by a cancelled Run that finishes late', async () => {
+    const { app, finishRead } = await startSlowRun();
+    await app.runCommand(cancelEngineTask());
+    app.device.schemasByUrl.set(URL, ORDER_SCHEMA);
+    await app.runCommand(schemaChoiceChanged({ source: 'url', url: URL, files: [] }));
+    await app.runCommand(runValidation());
+    await finishRead();
+    await app.runCommand(checkDocument());
+    expect(app.state.check.verdict).toBe('valid');
+  });
+});
+
+it('checks again when the validated element changes', async () => {
+  const app = await validateWithUrl();
+  await app.runCommand(targetChanged({ start: ORDER.indexOf('<id>'), ordinal: 0, name: 'id' }));
+  expect(app.state.check.verdict).toBe('partlyChecked');
+});
+
+it('does not fetch a hint that is typed after a Run', async () => {
+  const app = await launchWithFile(
+    `<order ${XSI_DECLARATION} xsi:noNamespaceSchemaLocation="${URL}"><id/></order>`,
+  );
+  app.device.schemasByUrl.set(URL, ORDER_SCHEMA);
+  await app.runCommand(schemaChoiceChanged({ source: 'hint' }));
+  await app.runCommand(runValidation());
+  await app.replaceText('<id/>', `<v xmlns="urn:t" xsi:schemaLocation="urn:t ${URL}?2"/>`);
+  await app.runCommand(checkDocument());
+  expect([app.state.check.verdict, app.device.fetchedUrls]).toEqual(['schemaFailed', [URL]]);
+});
+
+it('applies a fix to one issue after a double tap', async () => {
+  const app = await launchWithFile('<r>a & b & c</r>');
+  const issue = app.state.check.fatalIssue;
+  const [title] = app.engine.page.api.listFixTitles(issue, null);
+  app.startCommand(applyFix(issue, title));
+  await app.runCommand(applyFix(issue, title));
+  expect(app.state.history.undoSteps).toHaveLength(1);
 });

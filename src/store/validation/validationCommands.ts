@@ -26,7 +26,12 @@ function loadChosenSchemas(): AsyncThunk {
       validation: { choice, approvedUrls },
     } = getState();
     const usesFiles = choice.source !== 'none' && choice.source !== 'sample';
-    const pickedLocations = await schemaDocuments.readPickedFiles(usesFiles ? choice.files : []);
+    // Opening another document also replaces the choice.
+    const isChoiceCurrent = (): boolean => getState().validation.choice === choice;
+    const pickedDocuments = await schemaDocuments.readPickedFiles(usesFiles ? choice.files : []);
+    if (!isChoiceCurrent()) return;
+    const pickedLocations = [...pickedDocuments.keys()];
+    schemaDocuments.setPickedDocuments(pickedDocuments);
     const sample = SAMPLES.find(({ id }) => id === document.sampleId && choice.source === 'sample');
     const entryLocations = sample
       ? [schemaDocuments.addBundledSchema(`${sample.id}.xsd`, sample.schema)]
@@ -40,9 +45,8 @@ function loadChosenSchemas(): AsyncThunk {
       approvedUrls: usesFiles ? approvedUrls : [],
       documentLocation: PICKED_DIRECTORY,
     };
-    const isSameDocument = (): boolean => getState().document.id === document.id;
-    const hasSchema = isSameDocument() && (await engine.call.loadSchemas(plan));
-    if (isSameDocument()) dispatch(schemasLoaded(hasSchema ? plan : null));
+    const hasSchema = await engine.call.loadSchemas(plan);
+    if (isChoiceCurrent()) dispatch(schemasLoaded(hasSchema ? plan : null));
   };
 }
 
@@ -93,9 +97,7 @@ export function restoreSchemaChoice(): AsyncThunk {
     )?.schemaChoice;
     if (!choice || choice.source === 'sample') return;
     dispatch(schemaChoiceChanged(choice));
-    if (choice.source !== 'file') return;
-    await dispatch(loadChosenSchemas());
-    await dispatch(checkDocument());
+    if (choice.source === 'file') await dispatch(loadChosenSchemas());
   };
 }
 
@@ -135,9 +137,9 @@ export function applyRemedy(remedy: Remedy): AsyncThunk {
     } else if (remedy.kind === 'validateElement') {
       dispatch(targetChanged({ ...remedy.anchor, name: remedy.name }));
     } else {
+      const { choice, loadedPlan } = getState().validation;
       if (!(await dispatch(pickSchemaFiles()))) return;
       // The file stands in for an address that gave nothing.
-      const { choice, loadedPlan } = getState().validation;
       if (choice.source === 'url' && !loadedPlan) dispatch(schemaChoiceChanged({ source: 'file' }));
     }
     await dispatch(runValidation());

@@ -1,4 +1,5 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import type { NodeAnchor } from '../../engine/nodeAnchor';
 import type { SchemaPlan } from '../../engine/schemas/loadSchemas';
 import type { ValidationReport } from '../../engine/schemas/validationReport';
@@ -34,7 +35,10 @@ export const validationSlice = createSlice({
   initialState,
   reducers: {
     schemaChoiceChanged(state, { payload }: PayloadAction<Partial<SchemaChoice>>) {
+      const choice = original(state.choice);
+      if (shallowEqual(choice, { ...choice, ...payload })) return;
       Object.assign(state.choice, payload);
+      state.loadedPlan = null;
       state.report = null;
     },
     urlApproved(state, { payload }: PayloadAction<string>) {
