@@ -17,7 +17,11 @@ import {
   type ValueCompletion,
 } from '../../xsd';
 import type { EngineDocument } from '../engineDocument';
-import { createElementInsertion, createInsertion } from './completionEdits';
+import {
+  createAttributeInsertion,
+  createElementInsertion,
+  createInsertion,
+} from './completionEdits';
 import { listUsedAttributes, listUsedChildElements, listUsedValues } from './documentUsage';
 import { findOpenElements, type OpenElement } from './openElements';
 import { buildSkeleton, readFollowingContent, type Skeleton } from './skeleton';
@@ -43,7 +47,10 @@ export class Completer {
   private readonly usageTable: NodeTable;
   private readonly parentName: string;
 
-  constructor(document: EngineDocument, offset: number) {
+  constructor(
+    document: EngineDocument,
+    private readonly offset: number,
+  ) {
     this.text = document.text;
     this.schema = document.schemas?.schema;
     this.usageTable = document.getFullestTable();
@@ -62,7 +69,7 @@ export class Completer {
         // A finished tag is being renamed, and a template would orphan its content and end tag.
         const isUnfinished = context.tag.end === null && context.tag.attributeNames.length === 0;
         const candidates = isUnfinished
-          ? this.listContentCandidates({ start: context.tag.start, end: context.word.end })
+          ? this.listContentCandidates({ start: context.tag.start, end: this.offset })
           : [];
         return candidates.filter(({ kind }) => kind !== 'value');
       }
@@ -70,19 +77,35 @@ export class Completer {
         if (context.tag.name === this.parentName && context.tag.end !== null) return [];
         return this.listEndTags({
           start: context.tag.start,
-          end: context.tag.end ?? context.word.end,
+          end: context.tag.end ?? this.offset,
         });
       case 'attributeName':
-        return this.listAttributes(context.tag, context.word);
+        return this.isBetweenDelimiters() ? [] : this.listAttributes(context.tag, context.word);
       case 'attributeValue':
-        return this.listAttributeValues(context);
+        return context.quote === '' && this.isBetweenDelimiters()
+          ? []
+          : this.listAttributeValues(context);
       case 'otherMarkup':
         return [];
     }
   }
 
+  /** Whether the offset is inside "/>", or before the "=" or the value of an attribute. */
+  private isBetweenDelimiters(): boolean {
+    const {
+      text,
+      offset,
+      context: { word },
+    } = this;
+    return (
+      word.start === word.end && (text[offset - 1] === '/' || /^\s*[="']/.test(text.slice(offset)))
+    );
+  }
+
   private listContentCandidates(range: TextRange): Candidate[] {
     const { text, schema } = this;
+    // Markup replaces only what was typed before the cursor.
+    const typedRange = { start: range.start, end: this.offset };
     const following = readFollowingContent(text, range.end, this.parentName);
     let elements: NameCompletion[];
     let values: ValueCompletion[] = [];
@@ -108,7 +131,7 @@ export class Completer {
         label: source.qualifiedName,
         source,
         createEdit: () =>
-          createElementInsertion(text, range, source, detectIndentUnit(this.usageTable)),
+          createElementInsertion(text, typedRange, source, detectIndentUnit(this.usageTable)),
       })),
       ...(following.isParentUnclosed
         ? this.listEndTags(text[range.start] === '<' ? range : { ...range, start: range.end })
@@ -151,22 +174,17 @@ export class Completer {
     const attributes = skeleton
       ? listAttributeCompletions(schema, skeleton.table, skeleton.element)
       : listUsedAttributes(this.usageTable, tag.name);
-    const hasValue = word.end > word.start && /^\s*=/.test(text.slice(word.end, word.end + 100));
-    const space = /\s/.test(text[word.start - 1]) ? '' : ' ';
+    const nextName = word.start === this.offset ? text.slice(word.start, word.end) : '';
     return attributes
-      .filter(({ qualifiedName }) => !tag.attributeNames.includes(qualifiedName))
+      .filter(
+        ({ qualifiedName }) =>
+          qualifiedName !== nextName && !tag.attributeNames.includes(qualifiedName),
+      )
       .map(source => ({
         kind: 'attribute',
         label: source.qualifiedName,
         source,
-        createEdit: () =>
-          hasValue
-            ? createInsertion(word, source.qualifiedName)
-            : createInsertion(
-                word,
-                space + source.template.slice(0, source.cursorOffset),
-                source.template.slice(source.cursorOffset),
-              ),
+        createEdit: () => createAttributeInsertion(text, word, this.offset, source),
       }));
   }
 

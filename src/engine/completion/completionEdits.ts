@@ -50,3 +50,23 @@ export function createElementInsertion(
     indentTemplate(tail, indentation, indentUnit),
   );
 }
+
+/** Completes the attribute name `word`, or inserts before it if `offset` is at its start. */
+export function createAttributeInsertion(
+  text: string,
+  word: TextRange,
+  offset: number,
+  { qualifiedName, template, cursorOffset }: NameCompletion,
+): TextEdit {
+  const space = /\s/.test(text[word.start - 1]) ? '' : ' ';
+  const head = space + template.slice(0, cursorOffset);
+  const tail = template.slice(cursorOffset);
+  if (offset === word.start)
+    return createInsertion(
+      { start: offset, end: offset },
+      head,
+      word.end > offset ? `${tail} ` : tail,
+    );
+  const hasValue = /^\s*=/.test(text.slice(word.end, word.end + 100));
+  return hasValue ? createInsertion(word, qualifiedName) : createInsertion(word, head, tail);
+}

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { readMarkedText } from '../../../test/support/markedText';
 import { ORDER, ORDER_SCHEMA } from '../../../test/support/orderFixtures';
 import { createEngineWithSchemas } from '../../../test/support/testEngine';
+import { parseXml } from '../../xml/parser/parseXml';
 import { applyTextChanges } from '../../xml/textChange';
 
 const SCHEMAS = { 'picked:/order.xsd': ORDER_SCHEMA };
@@ -86,4 +87,33 @@ describe('without a schema', () => {
 it('gives the path of the cursor', async () => {
   const { path } = await getHelp('<r><a/><b><c k="‸"/></b></r>', {});
   expect(path.map(segment => segment.name)).toEqual(['r', 'b', 'c']);
+});
+
+it.each([
+  ['element', 'id', '<order>‸text</order>', '<order><id>‸</id>text</order>'],
+  ['element', 'id', '<order><‸text</order>', '<order><id>‸</id>text</order>'],
+  ['endTag', 'id', '<order><id>7</‸text</order>', '<order><id>7</id>‸text</order>'],
+  ['attribute', 'currency', '<order ‸rush="true"/>', '<order currency="‸" rush="true"/>'],
+])(
+  'keeps the word after the cursor when it inserts the %s %s in %s',
+  async (kind, label, marked, expected) => {
+    expect(await insertCompletion(marked, kind, label)).toBe(expected);
+  },
+);
+
+it.each([
+  ['with', SCHEMAS],
+  ['without', {}],
+])('keeps a document well-formed at every offset %s a schema', async (_mode, schemas) => {
+  const text = `<?xml version="1.0"?>\n<order currency = "EUR" ><id a='1'>&amp;</id ><id b="2"/><status>new<!--c--></status>\n<note/></order>\n`;
+  const engine = await createEngineWithSchemas(text, schemas);
+  const editedTexts = Array.from({ length: text.length + 1 }, (_value, offset) =>
+    engine
+      .getCursorHelp(offset)
+      .completions.map(({ kind, label }) =>
+        applyTextChanges(text, engine.getCompletionEdit(offset, kind, label).changes),
+      ),
+  ).flat();
+  expect(editedTexts).not.toEqual([]);
+  expect(editedTexts.filter(edited => parseXml(edited).fatalError)).toEqual([]);
 });

@@ -1,4 +1,6 @@
 import { describeCharacter, findIllegalCharacter, isQualifiedName } from '../../xml/characters';
+import { type ParseResult, parseXml } from '../../xml/parser/parseXml';
+import { applyTextChanges, type TextChange } from '../../xml/textChange';
 
 /** Input that cannot go into the document. The form shows `message` beside `field`. */
 export class FormError extends Error {
@@ -34,5 +36,21 @@ export function checkValue(field: string, value: string): void {
     throw new FormError(
       field,
       `XML cannot hold the character ${describeCharacter(value[offset])}.`,
+    );
+}
+
+/** Refuses `changes` if they cause a kind of error that the document does not have yet. */
+export function checkWellFormedness(
+  { table, diagnostics }: ParseResult,
+  changes: readonly TextChange[],
+): void {
+  const knownCodes = new Set(diagnostics.map(({ code }) => code));
+  const error = parseXml(applyTextChanges(table.text, changes)).diagnostics.find(
+    ({ code, severity }) => severity === 'error' && !knownCodes.has(code),
+  );
+  if (error)
+    throw new FormError(
+      'form',
+      `Nothing was changed, because that would break the XML. ${error.message}`,
     );
 }

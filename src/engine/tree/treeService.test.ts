@@ -195,3 +195,19 @@ describe('edits', () => {
     );
   });
 });
+
+it.each([
+  ['joins "]]" and ">"', '<r>]]‸<c/>></r>', { type: 'delete' }],
+  [
+    'unbinds a prefix in use',
+    '‸<c xmlns:p="urn:p"><p:d/></c>',
+    createAttributeUpdate({ isDeleted: true }),
+  ],
+  [
+    'empties a namespace declaration',
+    '‸<c xmlns:p="urn:p"/>',
+    createAttributeUpdate({ name: 'xmlns:p', value: '' }),
+  ],
+])('refuses an edit that %s', (_fault, marked, action) => {
+  expect(editMarkedNode(marked, action)).toMatchObject({ field: 'form' });
+});

@@ -4,7 +4,7 @@ import type { TextChange } from '../../xml/textChange';
 import type { Schema } from '../../xsd';
 import type { EngineContext } from '../engineContext';
 import { createAnchor, findAnchoredNode, type NodeAnchor } from '../nodeAnchor';
-import { FormError } from './formChecks';
+import { checkWellFormedness, FormError } from './formChecks';
 import {
   computeNodeChanges,
   type InsertPosition,
@@ -95,11 +95,10 @@ export function createTreeService(context: EngineContext): TreeService {
     editNode: (anchor, action) =>
       readNode(anchor, (table, node, schema) => {
         try {
-          return {
-            changes: table.isFromEntity(node)
-              ? []
-              : computeNodeChanges(table, node, action, schema),
-          };
+          if (table.isFromEntity(node)) return { changes: [] };
+          const changes = computeNodeChanges(table, node, action, schema);
+          checkWellFormedness(context.document.getSnapshot().parseResult, changes);
+          return { changes };
         } catch (error) {
           if (!(error instanceof FormError)) throw error;
           return { error: { field: error.field, message: error.message } };

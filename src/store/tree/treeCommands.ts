@@ -5,6 +5,7 @@ import type { FieldError } from '../../engine/tree/treeService';
 import type { TextChange } from '../../xml/textChange';
 import { offerFixes } from '../check/fixCommands';
 import { requestEdit } from '../document/requestEdit';
+import { toastShown } from '../feedback/feedbackSlice';
 import { copyText, exportText } from '../files/outputCommands';
 import type { AppThunk, AsyncThunk } from '../types';
 import { selectInSource } from '../view/viewCommands';
@@ -66,8 +67,10 @@ export function editSelectedNode(action: NodeAction): AsyncThunk<FieldError | nu
         const anchor = getState().tree.selectedNode;
         const result = anchor && (await engine.call.editNode(anchor, action));
         if (!result) throw new Error('That node is no longer in the document.');
-        if ('error' in result) error = result.error;
-        else changes = result.changes;
+        error = 'error' in result ? result.error : null;
+        changes = 'error' in result ? [] : result.changes;
+        // No field shows an error of the whole edit.
+        if (error?.field === 'form') dispatch(toastShown(error.message));
         return changes.length > 0 ? { changes } : null;
       }),
     );
