@@ -106,20 +106,30 @@ export function isXmlCharacter(codePoint: number): boolean {
   return codePoint <= 0x10ffff;
 }
 
-// The `u` flag would pair the surrogates itself, but makes the scan several times slower.
+// The engine searches for each of these classes with vector instructions, but not for their union.
 // eslint-disable-next-line no-control-regex -- control characters are what it searches for
-const ILLEGAL_OR_SURROGATE = /[\0-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]/g;
+const CONTROL_CHARACTER = /[\0-\x08\x0b\x0c\x0e-\x1f]/;
+const NONCHARACTER = /[\ufffe\uffff]/;
+const SURROGATE = /[\ud800-\udfff]/g;
+
+function findLoneSurrogate(text: string & { isWellFormed?: () => boolean }): number {
+  // Much faster than the search, but missing before iOS 16.4.
+  if (text.isWellFormed?.()) return -1;
+  for (SURROGATE.lastIndex = 0; SURROGATE.test(text); SURROGATE.lastIndex++) {
+    const offset = SURROGATE.lastIndex - 1;
+    if ((text.codePointAt(offset) ?? 0) <= 0xffff) return offset;
+  }
+  return -1;
+}
 
 /** The offset of the first character that XML 1.0 forbids, or -1. */
 export function findIllegalCharacter(text: string): number {
-  ILLEGAL_OR_SURROGATE.lastIndex = 0;
-  while (ILLEGAL_OR_SURROGATE.test(text)) {
-    const offset = ILLEGAL_OR_SURROGATE.lastIndex - 1;
-    const isSurrogatePair = (text.codePointAt(offset) ?? 0) > 0xffff;
-    if (!isSurrogatePair) return offset;
-    ILLEGAL_OR_SURROGATE.lastIndex++;
-  }
-  return -1;
+  const offsets = [
+    text.search(CONTROL_CHARACTER),
+    text.search(NONCHARACTER),
+    findLoneSurrogate(text),
+  ].filter(offset => offset >= 0);
+  return offsets.length === 0 ? -1 : Math.min(...offsets);
 }
 
 /** The whole character at `offset`, which may be a surrogate pair. Empty at the end of `text`. */

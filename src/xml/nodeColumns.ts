@@ -9,6 +9,12 @@ export enum NodeKind {
   ProcessingInstruction,
 }
 
+export enum NodeFlag {
+  /** Came, wholly or partly, from an entity that holds markup. */
+  FromEntity = 1,
+  DeclaresNamespace = 2,
+}
+
 export enum AttributeFlag {
   NamespaceDeclaration = 1,
   /** Supplied by the DTD. */
@@ -17,6 +23,8 @@ export enum AttributeFlag {
   Tokenized = 4,
   /** Declared with the type ID. */
   Id = 8,
+  /** A namespace declaration without an error. */
+  BindsPrefix = 16,
 }
 
 export const DOCUMENT_NODE = 0;
@@ -46,9 +54,8 @@ export class NodeColumns {
   ends: Int32Array;
   /** The number of attributes up to and including the row. */
   attributeEnds: Int32Array;
-  /** 1 for a node that came, wholly or partly, from an entity that holds markup. */
-  entityFlags: Uint8Array;
-  /** The source of each such node, since its range covers only the reference. */
+  flags: Uint8Array;
+  /** The source of each node from an entity, since its range covers only the reference. */
   readonly entitySources: string[] = [];
 
   constructor(capacity: number) {
@@ -59,7 +66,7 @@ export class NodeColumns {
     this.starts = new Int32Array(capacity);
     this.ends = new Int32Array(capacity);
     this.attributeEnds = new Int32Array(capacity);
-    this.entityFlags = new Uint8Array(capacity);
+    this.flags = new Uint8Array(capacity);
   }
 
   addRow(kind: NodeKind, parent: number, start: number, end: number, attributeEnd: number): number {
@@ -82,7 +89,7 @@ export class NodeColumns {
     this.starts = growInt32Array(this.starts);
     this.ends = growInt32Array(this.ends);
     this.attributeEnds = growInt32Array(this.attributeEnds);
-    this.entityFlags = growUint8Array(this.entityFlags);
+    this.flags = growUint8Array(this.flags);
   }
 }
 

@@ -1,4 +1,5 @@
 import { findWhitespaceEnd } from './characters';
+import { getOrInsert } from './collections';
 import { decodeReferences, PREDEFINED_ENTITIES } from './escape';
 import { findLastIndexAtMost } from './binarySearch';
 import { XML_NAMESPACE, type XmlName } from './names';
@@ -9,6 +10,7 @@ import {
   NO_ATTRIBUTE,
   NO_NODE,
   NodeColumns,
+  NodeFlag,
   NodeKind,
 } from './nodeColumns';
 import type { TextRange } from './textChange';
@@ -16,9 +18,9 @@ import type { TextRange } from './textChange';
 export { DOCUMENT_NODE, NO_ATTRIBUTE, NO_NODE, NodeKind };
 export type { XmlName };
 
-// Typical densities, so that most documents never grow their columns.
-const CHARACTERS_PER_NODE = 12;
-const CHARACTERS_PER_ATTRIBUTE = 32;
+// Dense enough that few documents grow their columns. Capacity that is never written costs no memory.
+const CHARACTERS_PER_NODE = 7;
+const CHARACTERS_PER_ATTRIBUTE = 14;
 const MIN_CAPACITY = 16;
 
 /**
@@ -42,8 +44,9 @@ export class NodeTable {
   /** The expansions of the entities without markup, as text and inside an attribute value. */
   readonly textEntityValues = new Map(PREDEFINED_ENTITIES);
   readonly attributeEntityValues = new Map(PREDEFINED_ENTITIES);
-  /** Prefix to namespace, for each element that declares any. */
-  readonly namespaceDeclarations = new Map<number, Map<string, string>>();
+
+  /** Prefix to namespace, for the elements whose declarations have been asked for. */
+  private readonly namespaceDeclarations = new Map<number, Map<string, string>>();
 
   constructor(text: string) {
     this.text = text;
@@ -52,6 +55,7 @@ export class NodeTable {
       MIN_CAPACITY + Math.floor(text.length / CHARACTERS_PER_ATTRIBUTE),
     );
     this.nodes.addRow(NodeKind.Document, NO_NODE, 0, text.length, 0);
+    this.nodes.flags[DOCUMENT_NODE] = NodeFlag.DeclaresNamespace;
     this.namespaceDeclarations.set(
       DOCUMENT_NODE,
       new Map([
@@ -207,7 +211,7 @@ export class NodeTable {
   }
 
   isFromEntity(node: number): boolean {
-    return this.nodes.entityFlags[node] === 1;
+    return (this.nodes.flags[node] & NodeFlag.FromEntity) !== 0;
   }
 
   /** The last node that starts before `offset`, or else the document node. */
@@ -298,10 +302,25 @@ export class NodeTable {
     return (this.attributes.flags[attribute] & AttributeFlag.Defaulted) !== 0;
   }
 
+  /** Prefix to namespace, as `element` itself declares them. Undefined if it declares none. */
+  getNamespaceDeclarations(element: number): ReadonlyMap<string, string> | undefined {
+    if ((this.nodes.flags[element] & NodeFlag.DeclaresNamespace) === 0) return undefined;
+    return getOrInsert(this.namespaceDeclarations, element, () => {
+      const declarations = new Map<string, string>();
+      const end = this.getAttributeEnd(element);
+      for (let attribute = this.getFirstAttribute(element); attribute < end; attribute++) {
+        if ((this.attributes.flags[attribute] & AttributeFlag.BindsPrefix) === 0) continue;
+        const { prefix, localName } = this.getAttributeName(attribute);
+        declarations.set(prefix === '' ? '' : localName, this.getAttributeValue(attribute));
+      }
+      return declarations;
+    });
+  }
+
   /** Undefined for an unbound prefix. The empty prefix is always bound, by default to ''. */
   lookupNamespace(element: number, prefix: string): string | undefined {
     for (let node = element; node !== NO_NODE; node = this.getParent(node)) {
-      const namespaceUri = this.namespaceDeclarations.get(node)?.get(prefix);
+      const namespaceUri = this.getNamespaceDeclarations(node)?.get(prefix);
       // XML 1.1 unbinds a prefix by declaring it empty.
       if (namespaceUri === '' && prefix !== '') return undefined;
       if (namespaceUri !== undefined) return namespaceUri;
@@ -313,7 +332,7 @@ export class NodeTable {
   getNamespacesInScope(element: number): Map<string, string> {
     const namespaces = new Map<string, string>();
     for (let node = element; node !== NO_NODE; node = this.getParent(node)) {
-      for (const [prefix, namespaceUri] of this.namespaceDeclarations.get(node) ?? []) {
+      for (const [prefix, namespaceUri] of this.getNamespaceDeclarations(node) ?? []) {
         if (!namespaces.has(prefix)) namespaces.set(prefix, namespaceUri);
       }
     }

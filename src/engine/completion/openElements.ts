@@ -44,7 +44,7 @@ function formatParsedChildren(table: NodeTable, parent: number, end: number): st
   for (let child = parent + 1; child < end; child = table.getSubtreeEnd(child)) {
     if (table.getKind(child) !== NodeKind.Element) continue;
     const { id, qualifiedName } = table.getName(child);
-    const declaresNamespace = table.namespaceDeclarations.has(child);
+    const declaresNamespace = table.getNamespaceDeclarations(child) !== undefined;
     tags.push(
       declaresNamespace
         ? formatTag(readParsedTag(table, child), '/>')

@@ -97,6 +97,7 @@ function normalizeSource(source: string): NormalizedText {
   if (!source.includes('\r')) return { text: source, lineEndings: ['\n'] };
   const text = normalizeLineEndings(source);
   const crlfCount = source.length - text.length;
+  if (countOccurrences(text, '\n') === crlfCount) return { text, lineEndings: ['\r\n'] };
   const lfCount = countOccurrences(source, '\n') - crlfCount;
   const counts: [LineEnding, number][] = [
     ['\r\n', crlfCount],

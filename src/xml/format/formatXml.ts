@@ -11,12 +11,15 @@ export type FormatResult =
   | { readonly status: 'unchanged' }
   | { readonly status: 'tooLong'; readonly addedLength: number };
 
+const PARTS_PER_CHUNK = 1024;
+
 /** Rewrites the whitespace before markup, and merges the changes into one replacement. */
 class WhitespaceWriter {
   private readonly lineBreaksByDepth: string[] = [];
   private from = -1;
   private to = 0;
   private insert = '';
+  private readonly parts: string[] = [];
   private addedLength = 0;
 
   constructor(
@@ -43,12 +46,20 @@ class WhitespaceWriter {
     if (this.from < 0) this.from = this.to = start;
     // Past the limit only the length is needed: deep nesting can ask for gigabytes of spaces.
     if (this.insert.length <= this.maxLength)
-      this.insert += this.text.slice(this.to, start) + whitespace;
+      this.parts.push(this.text.slice(this.to, start), whitespace);
+    if (this.parts.length === PARTS_PER_CHUNK) this.joinParts();
     this.addedLength += whitespace.length - (end - start);
     this.to = end;
   }
 
+  /** Joining as it goes lets the small strings die young, which is cheap for the collector. */
+  private joinParts(): void {
+    this.insert += this.parts.join('');
+    this.parts.length = 0;
+  }
+
   getResult(): FormatResult {
+    this.joinParts();
     const { from, to, insert, addedLength } = this;
     if (from < 0) return { status: 'unchanged' };
     if (this.text.length + addedLength > this.maxLength) return { status: 'tooLong', addedLength };

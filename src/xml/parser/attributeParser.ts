@@ -37,7 +37,7 @@ export class AttributeParser {
       const code = scanner.peekCodeAfterWhitespace();
       if (!isNameStartCode(code)) return code;
       const predictions = (symbol.nextAttributes ??= []);
-      symbol = this.symbols.internPredictedName(scanner.text, scanner.offset, predictions);
+      symbol = this.symbols.internPredictedName(scanner.text, scanner.offset, code, predictions);
       if (scanner.offset === previousEnd) throw createMissingSpaceError(scanner, symbol.text);
       if (symbol.lastOwnerElement === element)
         throw createDuplicateAttributeError(scanner, symbol.text);

@@ -6,7 +6,7 @@ import { readProcessingInstruction, skipCdata, skipComment } from './leafMarkup'
 import { NamespaceResolver } from './namespaceResolver';
 import type { ParserContext } from './parserContext';
 import { createCdataEndError } from './references';
-import { END_OF_INPUT, type Scanner } from './scanner';
+import type { Scanner } from './scanner';
 import { type NameSymbol, SymbolTable } from './symbolTable';
 import {
   createBareLessThanError,
@@ -44,10 +44,15 @@ export class ContentParser {
       this.symbols.internName(elementName, 0).attributeList = list;
     }
     do {
-      const code = scanner.peekCode();
-      if (code === CharCode.LessThan) this.parseMarkup();
-      else if (code === END_OF_INPUT) this.leaveEntity();
-      else this.parseText();
+      const start = scanner.offset;
+      if (scanner.peekCodeAfterWhitespace() === CharCode.LessThan) {
+        if (scanner.offset > start) builder.addText(NodeKind.Whitespace, start, scanner.offset);
+        this.parseMarkup();
+      } else if (start < scanner.text.length) {
+        this.parseText(start);
+      } else {
+        this.leaveEntity();
+      }
     } while (builder.openElement !== DOCUMENT_NODE);
   }
 
@@ -55,21 +60,22 @@ export class ContentParser {
   parseMarkup(): void {
     const code = this.scanner.peekCode(1);
     if (code === CharCode.Slash) this.parseEndTag();
-    else if (isNameStartCode(code)) this.parseStartTag();
+    else if (isNameStartCode(code)) this.parseStartTag(code);
     else this.parseLeafMarkup();
   }
 
   /** Productions [40] and [44]. */
-  private parseStartTag(): void {
+  private parseStartTag(firstCode: number): void {
     const { scanner, builder, attributes } = this;
     const start = scanner.offset;
     const symbol = this.symbols.internPredictedName(
       scanner.text,
       start + 1,
+      firstCode,
       this.predictedElements,
     );
     this.predictedElements = symbol.nextElements ??= [];
-    const nameEnd = start + 1 + symbol.text.length;
+    const nameEnd = start + 1 + symbol.length;
     const element = builder.nextNode;
     scanner.offset = nameEnd;
     if (this.openSymbols.length === MAX_NESTING_DEPTH) throw createNestingError(scanner, start);
@@ -100,7 +106,7 @@ export class ContentParser {
       throw scanner.createError('unbalanced-entity', message, start, start);
     }
     const symbol = this.openSymbols.pop();
-    const tagLength = '</'.length + (symbol?.text.length ?? 0);
+    const tagLength = '</'.length + (symbol?.length ?? 0);
     const nextCode = scanner.peekCode(tagLength);
     if (!symbol?.isAtOffset(scanner.text, start + 2) || isNameCode(nextCode)) {
       throw createEndTagError(this.context, builder.openElement);
@@ -146,14 +152,9 @@ export class ContentParser {
   }
 
   /** Production [14] with its references, up to the next tag or entity that holds markup. */
-  private parseText(): void {
+  private parseText(start: number): void {
     const { scanner, builder } = this;
-    const { text, delimiters, offset: start } = scanner;
-    if (scanner.peekCodeAfterWhitespace() === CharCode.LessThan) {
-      builder.addText(NodeKind.Whitespace, start, scanner.offset);
-      return;
-    }
-    const firstNonWhitespace = scanner.offset;
+    const { text, delimiters, offset: firstNonWhitespace } = scanner;
     const cdataEnd = delimiters.cdataEnd.findNext(start);
     let end = Math.min(delimiters.lessThan.findNext(start), cdataEnd);
     let markupEntity = null;

@@ -1,6 +1,6 @@
 import { getOrInsert } from '../collections';
 import { XML_NAMESPACE, XMLNS_NAMESPACE } from '../names';
-import { AttributeFlag } from '../nodeColumns';
+import { AttributeFlag, NodeFlag } from '../nodeColumns';
 import type { TextRange } from '../textChange';
 import type { RecoverableErrorCode } from './errorCodes';
 import type { ParserContext } from './parserContext';
@@ -52,8 +52,10 @@ export class NamespaceResolver {
     table.attributes.flags[attribute] |= AttributeFlag.NamespaceDeclaration;
     table.attributes.nameIds[attribute] = this.getNameId(symbol, this.xmlnsNamespace);
     const prefix = symbol.prefix === '' ? '' : symbol.localName;
-    const namespace = this.internNamespace(table.getAttributeValue(attribute));
-    const message = describeInvalidDeclaration(prefix, namespace.uri, declaration.version);
+    const uri = table.getAttributeValue(attribute);
+    // Generated documents repeat one declaration on every record.
+    const repeated = symbol.declaredNamespace?.uri === uri ? symbol.declaredNamespace : undefined;
+    const message = repeated ? null : describeInvalidDeclaration(prefix, uri, declaration.version);
     if (message !== null) {
       this.reportError(
         'invalid-namespace-declaration',
@@ -62,11 +64,12 @@ export class NamespaceResolver {
       );
       return;
     }
-    const binding = this.getBinding(prefix);
+    const namespace = (symbol.declaredNamespace = repeated ?? this.internNamespace(uri));
+    const binding = (symbol.declaredBinding ??= this.getBinding(prefix));
     this.shadowedBindings.push({ element, binding, namespace: binding.namespace });
     binding.namespace = prefix !== '' && namespace === this.noNamespace ? undefined : namespace;
-    const declarations = table.namespaceDeclarations.get(element) ?? new Map<string, string>();
-    table.namespaceDeclarations.set(element, declarations.set(prefix, namespace.uri));
+    table.attributes.flags[attribute] |= AttributeFlag.BindsPrefix;
+    table.nodes.flags[element] |= NodeFlag.DeclaresNamespace;
   }
 
   closeScope(element: number): void {

@@ -20,7 +20,7 @@ import type {
 } from './errorCodes';
 
 /** What `peekCode` returns after the last character. Not NaN, which would deoptimize callers. */
-export const END_OF_INPUT = -1;
+const END_OF_INPUT = -1;
 
 export const CURLY_QUOTES = '“”„‘’‚';
 

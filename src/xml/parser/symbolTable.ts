@@ -17,11 +17,16 @@ export interface Namespace {
 export class NameSymbol {
   readonly prefix: string;
   readonly localName: string;
+  readonly length: number;
+  readonly firstCode: number;
   readonly hasColon: boolean;
   readonly isQualifiedName: boolean;
   readonly isNamespaceDeclaration: boolean;
 
   binding: PrefixBinding | undefined = undefined;
+  /** For `xmlns` and `xmlns:*`: the binding that it sets, and the last namespace that it set. */
+  declaredBinding: PrefixBinding | undefined = undefined;
+  declaredNamespace: Namespace | undefined = undefined;
   /** The namespace in which the symbol was last resolved, and the name that resulted. */
   resolvedNamespace: Namespace | undefined = undefined;
   resolvedNameId = 0;
@@ -38,6 +43,8 @@ export class NameSymbol {
     readonly text: string,
     readonly hash: number,
   ) {
+    this.length = text.length;
+    this.firstCode = text.charCodeAt(0);
     const colonIndex = text.indexOf(':');
     this.hasColon = colonIndex >= 0;
     this.isQualifiedName = !this.hasColon || isQualifiedName(text);
@@ -49,7 +56,7 @@ export class NameSymbol {
 
   /** Whether `source` has the characters of this name at `start`. */
   isAtOffset(source: string, start: number): boolean {
-    return source.slice(start, start + this.text.length) === this.text;
+    return source.slice(start, start + this.length) === this.text;
   }
 }
 
@@ -67,17 +74,18 @@ export class SymbolTable {
    * Like `internName`, but first tries `predictions`, and adds to them. Documents repeat their
    * sequences of names, and one native comparison costs half as much as hashing a name.
    */
-  internPredictedName(source: string, start: number, predictions: NameSymbol[]): NameSymbol {
+  internPredictedName(
+    source: string,
+    start: number,
+    firstCode: number,
+    predictions: NameSymbol[],
+  ): NameSymbol {
     for (let index = 0; index < predictions.length; index++) {
       const symbol = predictions[index];
-      const end = start + symbol.text.length;
-      if (
-        end < source.length &&
-        !isNameCode(source.charCodeAt(end)) &&
-        symbol.isAtOffset(source, start)
-      ) {
-        return symbol;
-      }
+      if (symbol.firstCode !== firstCode) continue;
+      const end = start + symbol.length;
+      const isWholeName = end < source.length && !isNameCode(source.charCodeAt(end));
+      if (isWholeName && symbol.isAtOffset(source, start)) return symbol;
     }
     const symbol = this.internName(source, start);
     if (predictions.length === MAX_PREDICTIONS) predictions.length = 0;
@@ -105,7 +113,7 @@ export class SymbolTable {
         return this.addSymbol(new NameSymbol(source.slice(start, end), hash));
       if (
         symbol.hash === hash &&
-        symbol.text.length === end - start &&
+        symbol.length === end - start &&
         symbol.isAtOffset(source, start)
       ) {
         return symbol;

@@ -1,4 +1,4 @@
-import type { NodeColumns } from '../nodeColumns';
+import { type NodeColumns, NodeFlag } from '../nodeColumns';
 import { DOCUMENT_NODE, NO_NODE, NodeKind, type NodeTable } from '../nodeTable';
 import type { Scanner } from './scanner';
 
@@ -84,7 +84,7 @@ export class TreeBuilder {
   private appendEntitySource(node: number, source: string, start: number, end: number): void {
     const { nodes, scanner } = this;
     nodes.entitySources[node] = source + scanner.text.slice(start, end);
-    nodes.entityFlags[node] = 1;
+    nodes.flags[node] |= NodeFlag.FromEntity;
     nodes.ends[node] = scanner.getDocumentRange(start, end).end;
   }
 }

@@ -11,7 +11,9 @@ export function getNamespaceKey({ prefix, namespaceUri }: XmlName): string {
 
 function collectPrefixBindings(table: NodeTable): Map<string, string> {
   const bindings = new Map([['', table.lookupNamespace(table.rootElement, '') ?? '']]);
-  for (const declarations of table.namespaceDeclarations.values()) {
+  for (let node = 0; node < table.nodeCount; node++) {
+    const declarations = table.getNamespaceDeclarations(node);
+    if (!declarations) continue;
     for (const [prefix, namespaceUri] of declarations) {
       if (namespaceUri !== '' && !bindings.has(prefix)) bindings.set(prefix, namespaceUri);
     }
