@@ -1,6 +1,5 @@
 import {
   Annotation,
-  type ChangeSet,
   EditorSelection,
   EditorState,
   type Extension,
@@ -13,7 +12,8 @@ import {
   type MeasuredText,
 } from '../xml/encoding/documentSize';
 import { DEFAULT_FILE_FORMAT } from '../xml/encoding/fileFormat';
-import type { TextChange, TextRange } from '../xml/textChange';
+import type { TextRange } from '../xml/textChange';
+import { listChanges } from './listChanges';
 import type { EditorDocument, EditorEvents, EditRequest } from './protocol';
 
 /** An EditorView, or anything else that holds an editor state. */
@@ -36,19 +36,21 @@ export const EMPTY_DOCUMENT: EditorDocument = {
 };
 
 /** Marks the transaction of an `EditRequest`. Any other change of the text is the user's. */
-const requestIdAnnotation = Annotation.define<number>();
+const requestAnnotation = Annotation.define<EditRequest>();
 
 const versionedTextField = StateField.define<VersionedText>({
   create() {
     throw new Error('versionedTextField must be initialized by createSyncedState');
   },
   update(previous, transaction) {
-    const isRequest = transaction.annotation(requestIdAnnotation) !== undefined;
-    if (!transaction.docChanged && !isRequest) return previous;
+    const request = transaction.annotation(requestAnnotation);
+    if (!transaction.docChanged && !request) return previous;
     return {
       text: transaction.newDoc,
       version: previous.version + 1,
-      sizeBytes: measureEditedDocument(previous, transaction.changes, transaction.newDoc),
+      sizeBytes:
+        request?.sizeBytes ??
+        measureEditedDocument(previous, transaction.changes, transaction.newDoc),
       fileFormat: previous.fileFormat,
     };
   },
@@ -86,7 +88,7 @@ export function applyEditRequest(target: EditorTarget, request: EditRequest): bo
     state.update({
       changes,
       selection: createSelection(request.selection, changes.newLength),
-      annotations: requestIdAnnotation.of(request.requestId),
+      annotations: requestAnnotation.of(request),
       // The app applies the same changes to its own text, so no typing aid may add to them.
       filter: false,
     }),
@@ -106,7 +108,7 @@ export function commitTransaction(
   const { startState, state, docChanged } = transaction;
   const before = startState.field(versionedTextField);
   const after = state.field(versionedTextField);
-  const requestId = transaction.annotation(requestIdAnnotation);
+  const requestId = transaction.annotation(requestAnnotation)?.requestId;
   if (requestId === undefined && exceedsSizeLimit(before.sizeBytes, after.sizeBytes)) {
     events.onSizeLimitExceeded(after.sizeBytes);
     return;
@@ -126,12 +128,4 @@ export function commitTransaction(
   } else if (!state.selection.eq(startState.selection)) {
     events.onSelectionChange(selection);
   }
-}
-
-export function listChanges(changes: ChangeSet): TextChange[] {
-  const textChanges: TextChange[] = [];
-  changes.iterChanges((from, to, _fromAfter, _toAfter, inserted) => {
-    textChanges.push({ from, to, insert: inserted.toString() });
-  });
-  return textChanges;
 }

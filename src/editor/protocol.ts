@@ -14,6 +14,8 @@ export interface EditorDocument {
 /** An edit computed outside the page. It applies only to the text of `baseVersion`. */
 export interface EditRequest extends TextEdit {
   readonly requestId: number;
+  /** The size after the edit, which the app has already measured. */
+  readonly sizeBytes: number;
   readonly baseVersion: number;
   /** The page scrolls to it. */
   readonly selection: TextRange;

@@ -26,8 +26,9 @@ export function loadStoredData(): AsyncThunk {
 export function registerPersistence(startListening: StartListening): void {
   startListening({
     actionCreator: settingsChanged,
-    effect: async (_action, { dispatch, getState, extra }) => {
-      await writeSettings(extra.platform.keyValueStorage, getState().settings).catch(() =>
+    effect: async (_action, listener) => {
+      const { dispatch, extra } = listener;
+      await writeSettings(extra.platform.keyValueStorage, listener.getState().settings).catch(() =>
         dispatch(toastShown('The setting could not be stored. It lasts until the app closes.')),
       );
     },
@@ -36,10 +37,12 @@ export function registerPersistence(startListening: StartListening): void {
     // A list that could not be read must not be overwritten.
     predicate: (_action, { library }, previous) =>
       previous.library.canStoreRecentFiles && library.recentFiles !== previous.library.recentFiles,
-    effect: async (_action, { dispatch, getState, extra }) => {
-      await writeRecentFiles(extra.platform.keyValueStorage, getState().library.recentFiles).catch(
-        () => dispatch(toastShown('The list of recent files could not be stored.')),
-      );
+    effect: async (_action, listener) => {
+      const { dispatch, extra } = listener;
+      await writeRecentFiles(
+        extra.platform.keyValueStorage,
+        listener.getState().library.recentFiles,
+      ).catch(() => dispatch(toastShown('The list of recent files could not be stored.')));
     },
   });
 }

@@ -45,6 +45,6 @@ export function ActionMenu({ actions, renderAnchor }: ActionMenuProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', bottom: 0 },
+  anchor: { position: 'absolute', right: 0, bottom: 0 },
   anchorPoint: { width: 1, height: 1 },
 });

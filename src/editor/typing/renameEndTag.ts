@@ -2,7 +2,7 @@ import { EditorState } from '@codemirror/state';
 import { findNameEnd } from '../../xml/characters';
 import type { TextChange } from '../../xml/textChange';
 import { TokenKind } from '../../xml/tokenizer/tokenizer';
-import { listChanges } from '../documentSync';
+import { listChanges } from '../listChanges';
 import { syntaxIndexField } from '../syntax/syntaxIndex';
 import { findPartnerTag, findTagAround, isEndTagMissing } from '../syntax/tagMatching';
 import { opensElement, type Token } from '../syntax/tokens';

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useAppSelector } from '../../store/hooks';
@@ -16,8 +16,9 @@ import { StartActions } from './StartActions';
 export function HomeScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { colors } = useAppTheme();
-  const entries = useAppSelector(selectLibraryEntries);
-  const isLoaded = useAppSelector(state => state.library.isLoaded);
+  // Opening a file changes the list, which must not hold up the document's first frame.
+  const entries = useDeferredValue(useAppSelector(selectLibraryEntries));
+  const isLoaded = useDeferredValue(useAppSelector(state => state.library.isLoaded));
   return (
     <ScreenFrame>
       <ScrollView contentContainerStyle={commonStyles.column}>

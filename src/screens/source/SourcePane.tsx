@@ -1,31 +1,22 @@
 import { type ReactElement, useEffect } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
-import { editorPageHtml } from '../../generated/editorPage';
 import { useAppSelector, useServices } from '../../store/hooks';
 import { commonStyles } from '../../ui/commonStyles';
-import { useAppTheme } from '../../ui/theme';
 import { useTypingLayout } from '../document/useTypingLayout';
-import { AppPage } from '../shell/AppPage';
 import { CursorHelpRow } from './CursorHelpRow';
+import { EditorPage } from './EditorPage';
 import { IssuePanel } from './IssuePanel';
 import { KeyRow } from './KeyRow';
 import { MinifiedBanner } from './MinifiedBanner';
 import { SourceStatusBar } from './SourceStatusBar';
-import { useEditorOptions } from './useEditorOptions';
 
 export function SourcePane(): ReactElement {
   const { editor } = useServices();
-  const theme = useAppTheme();
-  const options = useEditorOptions();
-  const loadCount = useAppSelector(state => state.document.loadCount);
   const layout = useTypingLayout();
-  const isOffScreen = useAppSelector(state => state.view.visibleTab === 'Tree');
   const isTyping = useAppSelector(state => state.view.isTyping);
   const showsIssue = useAppSelector(
     ({ view, check }) => view.showsIssue && check.focusedIssue !== null,
   );
-
-  useEffect(() => editor.setOptions(options), [editor, options]);
 
   useEffect(() => {
     // Android's back button hides the keyboard and leaves the page focused.
@@ -37,16 +28,7 @@ export function SourcePane(): ReactElement {
   return (
     <View style={commonStyles.fill}>
       <MinifiedBanner />
-      <View style={[commonStyles.fill, { backgroundColor: theme.editor.background }]}>
-        <AppPage
-          key={loadCount}
-          client={editor}
-          html={editorPageHtml}
-          title="Source editor"
-          isInteractive
-          isOffScreen={isOffScreen}
-        />
-      </View>
+      <EditorPage />
       <SourceStatusBar />
       {showsIssue ? <IssuePanel /> : layout !== 'minimal' && <CursorHelpRow />}
       {isTyping && !showsIssue && <KeyRow hasHideKey={layout !== 'compact'} />}

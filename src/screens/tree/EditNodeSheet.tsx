@@ -2,8 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView } from 'react-native';
 import type { NodeDetails } from '../../engine/tree/nodeDetails';
 import type { AttributeUpdate, NodeUpdate } from '../../engine/tree/updateNode';
-import { askUser } from '../../store/feedback/prompts';
-import { useRunCommand } from '../../store/hooks';
+import { useAppDispatch, useRunCommand } from '../../store/hooks';
+import { closeSheet } from '../../store/view/viewCommands';
+import { sheetInputEntered } from '../../store/view/viewSlice';
 import { ActionButton } from '../../ui/ActionButton';
 import { Caption } from '../../ui/Caption';
 import { CodeInput } from '../../ui/CodeInput';
@@ -33,32 +34,26 @@ function createUnchangedUpdate({ name, attributes }: NodeDetails): NodeUpdate {
 
 export function EditNodeSheet({ node, onClose }: NodeSheetProps): ReactElement {
   const run = useRunCommand();
-  const [editedUpdate, setUpdate] = useState<NodeUpdate | null>(null);
-  const update = editedUpdate ?? createUnchangedUpdate(node);
+  const dispatch = useAppDispatch();
+  const [update, setUpdate] = useState(() => createUnchangedUpdate(node));
   const { submitAction, getFieldError } = useNodeForm(onClose);
   const isElement = node.kind === 'element';
+
+  function changeUpdate(changes: Partial<NodeUpdate>): void {
+    setUpdate({ ...update, ...changes });
+    dispatch(sheetInputEntered());
+  }
 
   function setAttribute(position: number, attribute: AttributeUpdate): void {
     const attributes = [...update.attributes];
     attributes[position] = attribute;
-    setUpdate({ ...update, attributes });
-  }
-
-  function confirmClose(): void {
-    run(async dispatch => {
-      const prompt = {
-        title: 'Discard this edit?',
-        message: 'It has not been applied.',
-        choices: ['Discard', 'Keep editing'],
-      };
-      if (!editedUpdate || (await dispatch(askUser(prompt))) === 'Discard') onClose();
-    });
+    changeUpdate({ attributes });
   }
 
   return (
     <Sheet
       title={formatNodeTitle(node)}
-      onClose={confirmClose}
+      onClose={() => run(closeSheet())}
       headerAction={
         <ActionButton
           mode="contained"
@@ -73,7 +68,7 @@ export function EditNodeSheet({ node, onClose }: NodeSheetProps): ReactElement {
             label="Element name"
             value={update.name}
             error={getFieldError('name')}
-            onChangeText={name => setUpdate({ ...update, name: name.trim() })}
+            onChangeText={name => changeUpdate({ name: name.trim() })}
           />
         )}
         {node.text && (
@@ -82,7 +77,7 @@ export function EditNodeSheet({ node, onClose }: NodeSheetProps): ReactElement {
             original={node.text}
             value={update.text}
             error={getFieldError('text')}
-            onChange={text => setUpdate({ ...update, text })}
+            onChange={text => changeUpdate({ text })}
           />
         )}
         {update.attributes.map(

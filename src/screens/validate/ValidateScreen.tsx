@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { ValidationReport } from '../../engine/schemas/validationReport';
 import { copyText } from '../../store/files/outputCommands';
@@ -16,6 +16,8 @@ import { IssueCard } from './IssueCard';
 import { SchemaChooser } from './SchemaChooser';
 import { SyntaxErrorCard } from './SyntaxErrorCard';
 import { VERDICTS } from './verdicts';
+
+const RUN_BUTTON_CLEARANCE = 60;
 
 function WellFormedCard(): ReactElement {
   const isChecked = useAppSelector(({ check, document }) => check.version === document.version);
@@ -84,11 +86,22 @@ export function ValidateScreen(): ReactElement {
   const isStale = useAppSelector(
     ({ validation, document }) => validation.report?.version !== document.version,
   );
+  const listRef = useRef<FlatList>(null);
+  const verdictOffset = useRef(0);
+  const hasReport = report !== null;
+
+  // On a small screen the result of Run would otherwise be out of sight.
+  useEffect(() => {
+    if (hasReport)
+      listRef.current?.scrollToOffset({ offset: verdictOffset.current - RUN_BUTTON_CLEARANCE });
+  }, [hasReport]);
+
   const omittedIssues = report && formatOmittedIssues(report);
   return (
     <ScreenFrame>
       <TitleBar title="Validate" subtitle={name} onBack={() => navigation.goBack()} />
       <FlatList
+        ref={listRef}
         testID="issues"
         data={report?.issues}
         keyboardShouldPersistTaps="handled"
@@ -97,7 +110,10 @@ export function ValidateScreen(): ReactElement {
           <View style={styles.header}>
             <WellFormedCard />
             <SchemaChooser />
-            <View aria-live="polite">
+            <View
+              aria-live="polite"
+              onLayout={({ nativeEvent }) => (verdictOffset.current = nativeEvent.layout.y)}
+            >
               {report && <VerdictCard report={report} isStale={isStale} />}
             </View>
           </View>

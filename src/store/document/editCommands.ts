@@ -2,23 +2,18 @@ import type { Completion } from '../../engine/completion/completionService';
 import type { FormatOutcome } from '../../engine/documentService';
 import { normalizeLineEndings } from '../../xml/encoding/fileFormat';
 import type { Layout } from '../../xml/format/formatXml';
-import type { TextChange, TextEdit } from '../../xml/textChange';
+import type { TextEdit } from '../../xml/textChange';
 import { offerFixes } from '../check/fixCommands';
 import { toastShown } from '../feedback/feedbackSlice';
 import { runEngineTask } from '../feedback/tasks';
 import type { AsyncThunk } from '../types';
-import { type HistoryStep, readStepChanges } from './historySlice';
+import { type HistoryStep, readStep } from './historySlice';
 import { requestEdit } from './requestEdit';
 import { describeRefusedEdit } from './sizeLimit';
 
 function readLastStep(steps: readonly HistoryStep[]): TextEdit | null {
   const step = steps.at(-1);
-  if (!step) return null;
-  const changes: TextChange[] = [];
-  readStepChanges(step).iterChanges((from, to, _fromAfter, _toAfter, inserted) => {
-    changes.push({ from, to, insert: inserted.toString() });
-  });
-  return { changes, selection: step.selection };
+  return step ? readStep(step) : null;
 }
 
 export function undoEdit(): AsyncThunk<boolean> {

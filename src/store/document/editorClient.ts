@@ -112,8 +112,14 @@ export class EditorClient implements PageClient {
     this.pendingEdits.set(requestId, edit);
     const timer = setTimeout(connection.channel.restartPage, EDIT_TIMEOUT_MS);
     try {
-      const { changes, selection } = edit;
-      await connection.endpoint.call.applyEdit({ requestId, baseVersion, changes, selection });
+      const { changes, selection, sizeBytes } = edit;
+      await connection.endpoint.call.applyEdit({
+        requestId,
+        baseVersion,
+        changes,
+        selection,
+        sizeBytes,
+      });
     } catch {
       if (this.connection === connection) connection.channel.restartPage();
     }

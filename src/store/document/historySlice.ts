@@ -2,7 +2,8 @@ import { ChangeSet } from '@codemirror/state';
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { inflateSync } from 'fflate';
-import type { TextRange } from '../../xml/textChange';
+import { listChanges } from '../../editor/listChanges';
+import type { TextChange, TextEdit, TextRange } from '../../xml/textChange';
 import type { AppliedEdit } from './appliedEdit';
 import { documentReloaded, documentReplaced, documentSaved, editApplied } from './documentSlice';
 
@@ -10,7 +11,7 @@ const TYPING_PAUSE_MS = 500;
 
 export interface HistoryStep {
   /**
-   * The ChangeSet that takes the step, as JSON text or, once compressed, as its deflated bytes.
+   * The TextChange list that takes the step, as JSON text or, once compressed, as its deflated bytes.
    * Serializing also releases the 5 MB line that a deleted substring would keep alive.
    */
   readonly changes: string | Uint8Array;
@@ -26,14 +27,13 @@ interface HistoryState {
 
 const initialState: HistoryState = { undoSteps: [], redoSteps: [], lastTypedAt: null };
 
-export function readStepChanges({ changes }: HistoryStep): ChangeSet {
-  return ChangeSet.fromJSON(
-    JSON.parse(typeof changes === 'string' ? changes : utf8toString(inflateSync(changes))),
-  );
+export function readStep({ changes, selection }: HistoryStep): TextEdit {
+  const json = typeof changes === 'string' ? changes : utf8toString(inflateSync(changes));
+  return { changes: JSON.parse(json) as TextChange[], selection };
 }
 
 function createStep(changes: ChangeSet, selection: TextRange): HistoryStep {
-  return { changes: JSON.stringify(changes), selection };
+  return { changes: JSON.stringify(listChanges(changes)), selection };
 }
 
 function recordEdit(
@@ -62,10 +62,8 @@ function recordEdit(
         return { undoSteps: [...undoSteps, step], redoSteps: [], lastTypedAt: edit.at };
       }
       const openStep = undoSteps[undoSteps.length - 1];
-      const extendedStep = createStep(
-        inverse.compose(readStepChanges(openStep)),
-        openStep.selection,
-      );
+      const openChanges = ChangeSet.of(readStep(openStep).changes, edit.textBefore.length);
+      const extendedStep = createStep(inverse.compose(openChanges), openStep.selection);
       return {
         undoSteps: [...undoSteps.slice(0, -1), extendedStep],
         redoSteps: [],

@@ -2,6 +2,7 @@ import { documentReplaced, NO_DOCUMENT, savingChanged } from '../document/docume
 import { toastShown } from '../feedback/feedbackSlice';
 import { askUser } from '../feedback/prompts';
 import type { AsyncThunk } from '../types';
+import { closeSheet } from '../view/viewCommands';
 import { waitForAction } from '../waitForAction';
 import { getSavedComparison } from './compareCommands';
 import { discardDraft } from './drafts';
@@ -10,6 +11,7 @@ import { saveDocument } from './saveDocument';
 /** Resolves with true once the document is saved, or the user has chosen to discard its changes. */
 function confirmClose(): AsyncThunk<boolean> {
   return async (dispatch, getState, { editor }) => {
+    if (!(await dispatch(closeSheet()))) return false;
     await editor.flushEdits();
     if (getState().document.isSaving) await dispatch(waitForAction(savingChanged.match));
     const { document } = getState();

@@ -12,14 +12,14 @@ export function registerCursorFollowing(startListening: StartListening): void {
       view.visibleTab === 'Both' &&
       view.isTyping &&
       (selectionChanged.match(action) || checkCompleted.match(action)),
-    effect: async (_action, { cancelActiveListeners, delay, dispatch, getState, extra }) => {
-      cancelActiveListeners();
-      await delay(FOLLOW_DELAY_MS);
-      const { document, check } = getState();
+    effect: async (_action, listener) => {
+      listener.cancelActiveListeners();
+      await listener.delay(FOLLOW_DELAY_MS);
+      const { document, check } = listener.getState();
       if (check.version !== document.version) return;
-      const anchor = await extra.engine.call.findNodeAt(document.selection.start);
-      if (anchor && getState().document.version === document.version)
-        await dispatch(revealNode(anchor));
+      const anchor = await listener.extra.engine.call.findNodeAt(document.selection.start);
+      if (anchor && listener.getState().document.version === document.version)
+        await listener.dispatch(revealNode(anchor));
     },
   });
 }

@@ -1,5 +1,6 @@
 import type { TextRange } from '../../xml/textChange';
 import { selectionChanged } from '../document/documentSlice';
+import { askUser } from '../feedback/prompts';
 import type { AppThunk, AsyncThunk } from '../types';
 import { sheetChanged, type SheetName } from './viewSlice';
 
@@ -7,6 +8,24 @@ export function openSheet(sheet: SheetName): AppThunk {
   return (dispatch, _getState, { editor }) => {
     editor.setFocus(false);
     dispatch(sheetChanged(sheet));
+  };
+}
+
+/** Asks first if the sheet holds input. Resolves with whether it is closed. */
+export function closeSheet(): AsyncThunk<boolean> {
+  return async (dispatch, getState) => {
+    if (getState().view.hasSheetInput) {
+      const choice = await dispatch(
+        askUser({
+          title: 'Discard this edit?',
+          message: 'It has not been applied.',
+          choices: ['Discard', 'Keep editing'],
+        }),
+      );
+      if (choice !== 'Discard') return false;
+    }
+    dispatch(sheetChanged(null));
+    return true;
   };
 }
 

@@ -20,6 +20,8 @@ interface ViewState {
   /** Whether the message and fixes of the focused issue show under the source. */
   readonly showsIssue: boolean;
   readonly sheet: SheetName | null;
+  /** Whether the open sheet holds input that has not been applied to the document. */
+  readonly hasSheetInput: boolean;
 }
 
 const initialState: ViewState = {
@@ -27,6 +29,7 @@ const initialState: ViewState = {
   isTyping: false,
   showsIssue: false,
   sheet: null,
+  hasSheetInput: false,
 };
 
 /** Which parts of the document screen are showing. */
@@ -45,6 +48,10 @@ export const viewSlice = createSlice({
     },
     sheetChanged(state, { payload }: PayloadAction<SheetName | null>) {
       state.sheet = payload;
+      state.hasSheetInput = false;
+    },
+    sheetInputEntered(state) {
+      state.hasSheetInput = true;
     },
   },
   extraReducers: builder => {
@@ -52,9 +59,14 @@ export const viewSlice = createSlice({
       .addCase(editApplied, (state, { payload }) => {
         if (payload.origin === 'typing') state.showsIssue = false;
       })
-      .addCase(documentReplaced, ({ visibleTab }) => ({ ...initialState, visibleTab }));
+      .addCase(documentReplaced, () => initialState);
   },
 });
 
-export const { visibleTabChanged, typingChanged, issuePanelChanged, sheetChanged } =
-  viewSlice.actions;
+export const {
+  visibleTabChanged,
+  typingChanged,
+  issuePanelChanged,
+  sheetChanged,
+  sheetInputEntered,
+} = viewSlice.actions;

@@ -1,6 +1,7 @@
 import {
   type ReactElement,
   memo,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useMemo,
@@ -62,6 +63,8 @@ export function PagedList<Row>(props: PagedListProps<Row>): ReactElement {
     [loadRows, firstRow],
   );
   const { value: page, hasFailed, retry } = useAsyncResult(loadPage);
+  // The rows outside the viewport are drawn from this, after the visible ones have been painted.
+  const deferredPage = useDeferredValue(page);
   const totalCount = page?.totalCount ?? 0;
   const isCurrent = page?.loadRows === loadRows;
   const maxTopRow = Math.max(0, totalCount - height / rowHeight);
@@ -101,7 +104,9 @@ export function PagedList<Row>(props: PagedListProps<Row>): ReactElement {
     windowStart + windowRowCount,
   );
   for (let index = Math.max(windowStart, topRow - OVERSCAN_ROW_COUNT); index < endRow; index++) {
-    const row = page?.rows[index - page.firstRow];
+    const isVisible = index >= topRow - 1 && index < topRow + height / rowHeight;
+    const source = isVisible ? page : deferredPage;
+    const row = source?.rows[index - source.firstRow];
     if (row === undefined) continue;
     slots.push(
       <RowSlot

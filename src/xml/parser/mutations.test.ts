@@ -57,12 +57,24 @@ function readWithLibxml2(text) {
 // The standard does not make these well-formedness errors.
 const LIBXML2_EXTRA_CHECKS = /not a valid URI|is not absolute/;
 
+// libxml2 accepts these, though the standard does not.
+const LIBXML2_OMITTED_CHECKS = /in an entity value|is not a valid name|version must be/;
+
+it.each([
+  ['"PEs in Internal Subset"', '<!DOCTYPE r [<!ENTITY % p "%p;">]><r/>'],
+  ['QName', '<!DOCTYPE r [<!ATTLIST r : CDATA "x">]><r/>'],
+  ['VersionNum', '<?xml version="1."?><r/>'],
+])('enforces the rule %s, which libxml2 does not', (_rule, text) => {
+  expect(parseXml(text).diagnostics[0].message).toMatch(LIBXML2_OMITTED_CHECKS);
+});
+
 it('agrees with libxml2 on the verdict and the text of mutated documents', { timeout: 0 }, () => {
   fc.assert(
     fc.property(mutatedDocument, text => {
       const expected = readWithLibxml2(text);
       const { table, diagnostics } = parseXml(text);
       fc.pre(expected !== undefined && !diagnostics.some(({ code }) => code === 'unread-entity'));
+      fc.pre(expected === null || !LIBXML2_OMITTED_CHECKS.test(diagnostics[0]?.message));
       expect(diagnostics.length > 0 ? null : table.getTextContent(table.rootElement)).toBe(
         expected,
       );
