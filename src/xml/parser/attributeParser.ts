@@ -2,6 +2,7 @@ import { CharCode, isNameStartCode, isQuoteCode } from '../characters';
 import { AttributeFlag } from '../nodeColumns';
 import type { TextRange } from '../textChange';
 import type { AttributeList } from './dtd';
+import { ROW_OVERHEAD } from './entityExpansion';
 import type { NamespaceResolver } from './namespaceResolver';
 import type { ParserContext } from './parserContext';
 import type { NameSymbol, SymbolTable } from './symbolTable';
@@ -36,8 +37,7 @@ export class AttributeParser {
       const previousEnd = scanner.offset;
       const code = scanner.peekCodeAfterWhitespace();
       if (!isNameStartCode(code)) return code;
-      const predictions = (symbol.nextAttributes ??= []);
-      symbol = this.symbols.internPredictedName(scanner.text, scanner.offset, code, predictions);
+      symbol = this.symbols.internPredictedName(scanner.text, scanner.offset, code, symbol.hash);
       if (scanner.offset === previousEnd) throw createMissingSpaceError(scanner, symbol.text);
       if (symbol.lastOwnerElement === element)
         throw createDuplicateAttributeError(scanner, symbol.text);
@@ -53,7 +53,7 @@ export class AttributeParser {
     for (const { name, value, expandedLength } of list.defaults) {
       const symbol = this.symbols.internName(name, 0);
       if (symbol.lastOwnerElement === element) continue;
-      budget.consumeLength(expandedLength, nameRange.start);
+      budget.consumeLength(expandedLength + ROW_OVERHEAD, nameRange.start);
       const attribute = this.addIndirectAttribute(value, nameRange);
       attributes.flags[attribute] = AttributeFlag.Defaulted;
       this.recordName(attribute, symbol);

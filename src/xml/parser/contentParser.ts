@@ -23,8 +23,10 @@ export class ContentParser {
   private readonly symbols = new SymbolTable();
   private readonly namespaces: NamespaceResolver;
   private readonly attributes: AttributeParser;
+  /** The names of the open elements. The entries from `depth` on are stale. */
   private readonly openSymbols: NameSymbol[] = [];
-  private predictedElements: NameSymbol[] = [];
+  private depth = 0;
+  private previousElementHash = 0;
   /** For each entity being read, the element that holds its reference. */
   private readonly entityParents: number[] = [];
 
@@ -39,21 +41,31 @@ export class ContentParser {
 
   /** Productions [39] and [43]. The scanner is at the start tag of the root. */
   parseRootElement(): void {
-    const { scanner, builder } = this;
     for (const [elementName, list] of this.context.dtd.attributeLists) {
       this.symbols.internName(elementName, 0).attributeList = list;
     }
     do {
-      const start = scanner.offset;
-      if (scanner.peekCodeAfterWhitespace() === CharCode.LessThan) {
-        if (scanner.offset > start) builder.addText(NodeKind.Whitespace, start, scanner.offset);
-        this.parseMarkup();
-      } else if (start < scanner.text.length) {
-        this.parseText(start);
-      } else {
-        this.leaveEntity();
+      if (this.parseCharacterData()) this.parseMarkup();
+    } while (this.builder.openElement !== DOCUMENT_NODE);
+  }
+
+  /** Reads the text before the next markup. Returns false if that may be an entity boundary. */
+  private parseCharacterData(): boolean {
+    const { scanner } = this;
+    const start = scanner.offset;
+    let kind = NodeKind.Whitespace;
+    if (scanner.peekCodeAfterWhitespace() !== CharCode.LessThan) {
+      const end = scanner.delimiters.findPlainTextEnd(scanner.offset);
+      if (end < 0) {
+        if (start < scanner.text.length) this.parseText(start);
+        else this.leaveEntity();
+        return false;
       }
-    } while (builder.openElement !== DOCUMENT_NODE);
+      kind = NodeKind.Text;
+      scanner.offset = end;
+    }
+    if (scanner.offset > start) this.builder.addText(kind, start, scanner.offset);
+    return true;
   }
 
   /** The scanner is at `<`. */
@@ -66,60 +78,81 @@ export class ContentParser {
 
   /** Productions [40] and [44]. */
   private parseStartTag(firstCode: number): void {
-    const { scanner, builder, attributes } = this;
-    const start = scanner.offset;
+    const { scanner } = this;
+    const { text, offset: start } = scanner;
     const symbol = this.symbols.internPredictedName(
-      scanner.text,
+      text,
       start + 1,
       firstCode,
-      this.predictedElements,
+      this.previousElementHash,
     );
-    this.predictedElements = symbol.nextElements ??= [];
-    const nameEnd = start + 1 + symbol.length;
-    const element = builder.nextNode;
-    scanner.offset = nameEnd;
-    if (this.openSymbols.length === MAX_NESTING_DEPTH) throw createNestingError(scanner, start);
+    this.previousElementHash = symbol.hash;
+    scanner.offset = start + 1 + symbol.length;
+    if (this.depth === MAX_NESTING_DEPTH) throw createNestingError(scanner, start);
+    const hasOnlyName =
+      scanner.peekCode() === CharCode.GreaterThan && symbol.attributeList === undefined;
+    const isEmpty = !hasOnlyName && this.parseStartTagRemainder(symbol, start);
+    scanner.offset++;
+
+    const element = this.builder.startElement(start);
+    if (!hasOnlyName) this.attributes.resolveNamespaces(element);
+    this.namespaces.resolveElementName(element, symbol);
+    if (isEmpty) this.closeElement();
+    else this.openSymbols[this.depth++] = symbol;
+  }
+
+  /** Moves to the `>` of the tag at `start`. Returns whether it is an empty-element tag. */
+  private parseStartTagRemainder(symbol: NameSymbol, start: number): boolean {
+    const { scanner, attributes } = this;
+    const nameEnd = scanner.offset;
+    const element = this.builder.nextNode;
     const code = attributes.parseAttributes(element, symbol);
     const isEmpty = code === CharCode.Slash;
     if ((isEmpty ? scanner.peekCode(1) : code) !== CharCode.GreaterThan) {
       throw createTagEndError(scanner, start);
     }
-    scanner.offset += isEmpty ? 2 : 1;
+    if (isEmpty) scanner.offset++;
     if (symbol.attributeList) {
       const nameRange = scanner.getDocumentRange(start + 1, nameEnd);
       attributes.applyAttributeList(element, symbol.attributeList, nameRange);
     }
-
-    builder.startElement(start);
-    attributes.resolveNamespaces(element);
-    this.namespaces.resolveElementName(element, symbol);
-    if (isEmpty) this.closeElement();
-    else this.openSymbols.push(symbol);
+    return isEmpty;
   }
 
   /** Production [42]. */
   private parseEndTag(): void {
-    const { scanner, builder } = this;
-    const start = scanner.offset;
-    if (scanner.entityDepth > 0 && this.isEntityBalanced()) {
-      const message = 'An entity cannot close an element that was opened outside it.';
-      throw scanner.createError('unbalanced-entity', message, start, start);
-    }
-    const symbol = this.openSymbols.pop();
-    const tagLength = '</'.length + (symbol?.length ?? 0);
-    const nextCode = scanner.peekCode(tagLength);
-    if (!symbol?.isAtOffset(scanner.text, start + 2) || isNameCode(nextCode)) {
-      throw createEndTagError(this.context, builder.openElement);
-    }
-    scanner.offset += tagLength;
-    if (
-      nextCode !== CharCode.GreaterThan &&
-      scanner.peekCodeAfterWhitespace() !== CharCode.GreaterThan
-    ) {
-      throw createTagEndError(scanner, start);
-    }
-    scanner.offset++;
+    const { scanner } = this;
+    const { text, offset: start } = scanner;
+    if (scanner.entityDepth > 0 || this.depth === 0) this.checkOpenElement();
+    const symbol = this.openSymbols[--this.depth];
+    if (!symbol.isAtOffset(text, start + 2))
+      throw createEndTagError(this.context, this.builder.openElement);
+    const nameEnd = start + 2 + symbol.length;
+    if (scanner.peekCode(nameEnd - start) === CharCode.GreaterThan) scanner.offset = nameEnd + 1;
+    else this.parseEndTagRemainder(nameEnd);
     this.closeElement();
+  }
+
+  /** An end tag must close an element that the current input opened. */
+  private checkOpenElement(): void {
+    const { scanner } = this;
+    if (this.depth === 0) throw createEndTagError(this.context, DOCUMENT_NODE);
+    if (this.isEntityBalanced()) {
+      const message = 'An entity cannot close an element that was opened outside it.';
+      throw scanner.createError('unbalanced-entity', message, scanner.offset, scanner.offset);
+    }
+  }
+
+  /** The scanner is at an end tag in which `>` does not directly follow the expected name. */
+  private parseEndTagRemainder(nameEnd: number): void {
+    const { scanner } = this;
+    const start = scanner.offset;
+    if (isNameCode(scanner.peekCode(nameEnd - start))) {
+      throw createEndTagError(this.context, this.builder.openElement);
+    }
+    scanner.offset = nameEnd;
+    scanner.skipWhitespace();
+    if (!scanner.skipToken('>')) throw createTagEndError(scanner, start);
   }
 
   private closeElement(): void {

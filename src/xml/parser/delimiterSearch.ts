@@ -25,10 +25,19 @@ export class Delimiters {
   readonly lessThan: DelimiterSearch;
   readonly ampersand: DelimiterSearch;
   readonly cdataEnd: DelimiterSearch;
+  private plainTextLimit = 0;
 
   constructor(text: string) {
     this.lessThan = new DelimiterSearch(text, '<');
     this.ampersand = new DelimiterSearch(text, '&');
     this.cdataEnd = new DelimiterSearch(text, ']]>');
+  }
+
+  /** The offset of the next `<`, or -1 if `&`, `]]>` or the end of the input comes first. */
+  findPlainTextEnd(offset: number): number {
+    const end = this.lessThan.findNext(offset);
+    if (end < this.plainTextLimit) return end;
+    this.plainTextLimit = Math.min(this.ampersand.findNext(offset), this.cdataEnd.findNext(offset));
+    return end < this.plainTextLimit ? end : -1;
   }
 }

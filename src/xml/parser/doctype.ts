@@ -78,8 +78,9 @@ class InternalSubsetParser {
     }
     // The measure misses the entities that this one declares, so cycles are also checked here.
     if (this.openEntities.has(entity)) throw createRecursionError(scanner, entity, start);
-    budget.checkLength(this.measurer.measureEntity(entity, start).length, start);
-    budget.consumeLength(entity.replacementText.length, start);
+    const measure = this.measurer.measureEntity(entity, start);
+    budget.checkLength(measure.length, start);
+    budget.consumeLength(measure.ownLength, start);
     this.entityStack.push(entity);
     this.openEntities.add(entity);
     scanner.enterEntity(entity.replacementText, start);

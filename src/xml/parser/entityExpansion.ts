@@ -1,3 +1,4 @@
+import { countOccurrences } from '../encoding/fileFormat';
 import { BYTES_PER_MEGABYTE, MAX_ENTITY_EXPANSION_LENGTH } from '../limits';
 import type { Entity } from './dtd';
 import type { Scanner } from './scanner';
@@ -5,6 +6,8 @@ import type { Scanner } from './scanner';
 /** What an entity amounts to once every reference inside it is expanded. */
 export interface EntityMeasure {
   length: number;
+  /** The part of `length` that is not from the entities inside it. */
+  readonly ownLength: number;
   hasMarkup: boolean;
 }
 
@@ -19,7 +22,17 @@ export const GENERAL_REFERENCE =
 export const PARAMETER_REFERENCE =
   /<!--[^]*?(?:-->|$)|<\?[^]*?(?:\?>|$)|"[^"]*"?|'[^']*'?|%([^\s%;]+);/g;
 
-/** The total size of the text that entities and attribute defaults add to one document. */
+/** The bytes that a node or an attribute from the DTD takes in the node table, besides its text. */
+export const ROW_OVERHEAD = 64;
+
+/** Counts the rows too: 50 MB of `<a/>` would otherwise build 13 million of them. */
+function measureReplacementText(text: string): number {
+  const tagCount = countOccurrences(text, '<');
+  const rowCount = tagCount === 0 ? 0 : tagCount + countOccurrences(text, '=');
+  return text.length + rowCount * ROW_OVERHEAD;
+}
+
+/** The total size of the text and the rows that entities and attribute defaults add to one document. */
 export class ExpansionBudget {
   private usedLength = 0;
 
@@ -84,7 +97,8 @@ export class EntityMeasurer {
       const referenced = this.entities.get(name);
       if (referenced) pendingReferences.push(referenced);
     }
-    return { entity, pendingReferences, length: text.length, hasMarkup: text.includes('<') };
+    const length = measureReplacementText(text);
+    return { entity, pendingReferences, length, ownLength: length, hasMarkup: text.includes('<') };
   }
 }
 

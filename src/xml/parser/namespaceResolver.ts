@@ -1,6 +1,6 @@
 import { getOrInsert } from '../collections';
 import { XML_NAMESPACE, XMLNS_NAMESPACE } from '../names';
-import { AttributeFlag, NodeFlag } from '../nodeColumns';
+import { AttributeFlag, type NodeColumns, NodeFlag } from '../nodeColumns';
 import type { TextRange } from '../textChange';
 import type { RecoverableErrorCode } from './errorCodes';
 import type { ParserContext } from './parserContext';
@@ -11,6 +11,7 @@ interface ShadowedBinding {
   readonly element: number;
   readonly binding: PrefixBinding;
   readonly namespace: Namespace | undefined;
+  readonly previous: ShadowedBinding | undefined;
 }
 
 /** Tracks the last element that had an attribute with one pair of namespace and local name. */
@@ -35,13 +36,15 @@ function describeInvalidDeclaration(prefix: string, uri: string, version: string
 export class NamespaceResolver {
   private readonly namespaces = new Map<string, Namespace>();
   private readonly bindings = new Map<string, PrefixBinding>();
-  private readonly shadowedBindings: ShadowedBinding[] = [];
+  private readonly nodes: NodeColumns;
+  private lastShadowed: ShadowedBinding | undefined = undefined;
   private readonly expandedNames = new Map<string, ExpandedName>();
   private readonly expandedNamesById: (ExpandedName | undefined)[] = [undefined];
   private readonly noNamespace = this.internNamespace('');
   private readonly xmlnsNamespace = this.internNamespace(XMLNS_NAMESPACE);
 
   constructor(private readonly context: ParserContext) {
+    this.nodes = context.table.nodes;
     this.getBinding('').namespace = this.noNamespace;
     this.getBinding('xml').namespace = this.internNamespace(XML_NAMESPACE);
   }
@@ -66,28 +69,26 @@ export class NamespaceResolver {
     }
     const namespace = (symbol.declaredNamespace = repeated ?? this.internNamespace(uri));
     const binding = (symbol.declaredBinding ??= this.getBinding(prefix));
-    this.shadowedBindings.push({ element, binding, namespace: binding.namespace });
+    this.lastShadowed = {
+      element,
+      binding,
+      namespace: binding.namespace,
+      previous: this.lastShadowed,
+    };
     binding.namespace = prefix !== '' && namespace === this.noNamespace ? undefined : namespace;
     table.attributes.flags[attribute] |= AttributeFlag.BindsPrefix;
     table.nodes.flags[element] |= NodeFlag.DeclaresNamespace;
   }
 
   closeScope(element: number): void {
-    const { shadowedBindings } = this;
-    while (shadowedBindings.length > 0) {
-      const shadowed = shadowedBindings[shadowedBindings.length - 1];
-      if (shadowed.element !== element) return;
-      shadowed.binding.namespace = shadowed.namespace;
-      shadowedBindings.pop();
-    }
+    while (this.lastShadowed?.element === element) this.restoreBinding(this.lastShadowed);
   }
 
   resolveElementName(element: number, symbol: NameSymbol): void {
-    const { table } = this.context;
     const { namespace } = (symbol.binding ??= this.getBinding(symbol.prefix));
-    table.nodes.nameIds[element] = this.getNameId(symbol, namespace ?? this.noNamespace);
-    if (!namespace || !symbol.isQualifiedName) {
-      this.reportUnresolvedName(symbol, table.getNameRange(element));
+    this.nodes.nameIds[element] = this.getNameId(symbol, namespace ?? this.noNamespace);
+    if (namespace === undefined || !symbol.isQualifiedName) {
+      this.reportUnresolvedName(symbol, this.context.table.getNameRange(element));
     }
   }
 
@@ -119,6 +120,11 @@ export class NamespaceResolver {
 
   getUnqualifiedNameId(symbol: NameSymbol): number {
     return this.getNameId(symbol, this.noNamespace);
+  }
+
+  private restoreBinding({ binding, namespace, previous }: ShadowedBinding): void {
+    binding.namespace = namespace;
+    this.lastShadowed = previous;
   }
 
   private getNameId(symbol: NameSymbol, namespace: Namespace): number {

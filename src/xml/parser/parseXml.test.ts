@@ -189,4 +189,16 @@ describe('limits', () => {
     expect(fatalError.message).toContain('limit of 50 MB');
     expect(table.nodeCount).toBeLessThan(1000);
   });
+
+  it.each([
+    ['markup', `<!ENTITY e "${'<a/>'.repeat(1000)}">`, '&e;'],
+    [
+      'defaults',
+      `<!ATTLIST a ${Array.from({ length: 1000 }, (_value, index) => `k${index} CDATA ""`).join(' ')}>`,
+      '<a/>',
+    ],
+  ])('counts the rows from %s toward the expansion limit', (_route, declaration, item) => {
+    const { fatalError } = parseXml(`<!DOCTYPE r [${declaration}]><r>${item.repeat(1000)}</r>`);
+    expect(fatalError.code).toBe('entity-expansion-limit');
+  });
 });

@@ -137,8 +137,10 @@ export class ReferenceParser {
     const measure = this.measurer.measureEntity(entity, referenceStart);
     this.budget.checkLength(measure.length, referenceStart);
     // The references inside markup are charged when the parser reaches them.
-    const { length } = measure.hasMarkup ? entity.replacementText : measure;
-    this.budget.consumeLength(length, referenceStart);
+    this.budget.consumeLength(
+      measure.hasMarkup ? measure.ownLength : measure.length,
+      referenceStart,
+    );
     return measure;
   }
 

@@ -5,7 +5,6 @@ import {
   getCharacterAt,
   isNameStartCode,
   isQuoteCode,
-  isWhitespaceCode,
 } from '../characters';
 import type { Severity } from '../diagnostic';
 import { LineIndex } from '../lineIndex';
@@ -66,12 +65,15 @@ export class Scanner {
     return offset < this.text.length ? this.text.charCodeAt(offset) : END_OF_INPUT;
   }
 
-  /** Skips whitespace and returns the code unit after it, reading each code unit only once. */
+  /**
+   * Skips whitespace and returns the code unit after it. It also skips the other control
+   * characters, which `parseXml` has already reported.
+   */
   peekCodeAfterWhitespace(): number {
     const { text } = this;
     for (let { offset } = this; offset < text.length; offset++) {
       const code = text.charCodeAt(offset);
-      if (code > CharCode.Space || !isWhitespaceCode(code)) {
+      if (code > CharCode.Space) {
         this.offset = offset;
         return code;
       }

@@ -18,10 +18,11 @@ export class NameSymbol {
   readonly prefix: string;
   readonly localName: string;
   readonly length: number;
-  readonly firstCode: number;
   readonly hasColon: boolean;
   readonly isQualifiedName: boolean;
   readonly isNamespaceDeclaration: boolean;
+  /** An array reads faster than a string. */
+  private readonly codeUnits: number[];
 
   binding: PrefixBinding | undefined = undefined;
   /** For `xmlns` and `xmlns:*`: the binding that it sets, and the last namespace that it set. */
@@ -35,16 +36,15 @@ export class NameSymbol {
   attributeList: AttributeList | undefined = undefined;
   /** Whether a namespace error has been reported for this name. */
   isReported = false;
-  /** The names that have followed this one, as the next start tag and as the next attribute. */
-  nextElements: NameSymbol[] | undefined = undefined;
-  nextAttributes: NameSymbol[] | undefined = undefined;
 
   constructor(
     readonly text: string,
     readonly hash: number,
   ) {
     this.length = text.length;
-    this.firstCode = text.charCodeAt(0);
+    this.codeUnits = new Array<number>(text.length);
+    for (let index = 0; index < text.length; index++)
+      this.codeUnits[index] = text.charCodeAt(index);
     const colonIndex = text.indexOf(':');
     this.hasColon = colonIndex >= 0;
     this.isQualifiedName = !this.hasColon || isQualifiedName(text);
@@ -56,40 +56,51 @@ export class NameSymbol {
 
   /** Whether `source` has the characters of this name at `start`. */
   isAtOffset(source: string, start: number): boolean {
-    return source.slice(start, start + this.length) === this.text;
+    const { codeUnits } = this;
+    if (start + codeUnits.length > source.length) return false;
+    for (let index = 0; index < codeUnits.length; index++) {
+      if (source.charCodeAt(start + index) !== codeUnits[index]) return false;
+    }
+    return true;
   }
 }
 
 const FNV_OFFSET_BASIS = 0x811c9dc5 | 0;
 const FNV_PRIME = 0x01000193;
 const INITIAL_SLOT_COUNT = 128;
-const MAX_PREDICTIONS = 6;
+const PREDICTION_BUCKET_COUNT = 512;
+const PREDICTIONS_PER_BUCKET = 4;
 
 /** An open-addressing hash table, in which a name is looked up straight from the source text. */
 export class SymbolTable {
   private slots = new Array<NameSymbol | undefined>(INITIAL_SLOT_COUNT).fill(undefined);
   private symbolCount = 0;
+  /** The names that recently followed each pair of previous name and first code unit, newest first. */
+  private readonly predictions = new Array<NameSymbol | undefined>(
+    PREDICTION_BUCKET_COUNT * PREDICTIONS_PER_BUCKET,
+  ).fill(undefined);
 
   /**
-   * Like `internName`, but first tries `predictions`, and adds to them. Documents repeat their
-   * sequences of names, and one native comparison costs half as much as hashing a name.
+   * Like `internName`, but first tries the names that have followed the one with `previousHash`.
+   * Documents repeat their sequences of names, so most names are compared and never hashed.
    */
   internPredictedName(
     source: string,
     start: number,
     firstCode: number,
-    predictions: NameSymbol[],
+    previousHash: number,
   ): NameSymbol {
-    for (let index = 0; index < predictions.length; index++) {
-      const symbol = predictions[index];
-      if (symbol.firstCode !== firstCode) continue;
+    const bucketStart =
+      ((previousHash ^ firstCode) & (PREDICTION_BUCKET_COUNT - 1)) * PREDICTIONS_PER_BUCKET;
+    for (let slot = bucketStart; slot < bucketStart + PREDICTIONS_PER_BUCKET; slot++) {
+      const symbol = this.predictions[slot];
+      if (symbol === undefined) break;
       const end = start + symbol.length;
       const isWholeName = end < source.length && !isNameCode(source.charCodeAt(end));
       if (isWholeName && symbol.isAtOffset(source, start)) return symbol;
     }
     const symbol = this.internName(source, start);
-    if (predictions.length === MAX_PREDICTIONS) predictions.length = 0;
-    predictions.push(symbol);
+    this.addPrediction(bucketStart, symbol);
     return symbol;
   }
 
@@ -119,6 +130,14 @@ export class SymbolTable {
         return symbol;
       }
     }
+  }
+
+  private addPrediction(bucketStart: number, symbol: NameSymbol): void {
+    const { predictions } = this;
+    for (let slot = bucketStart + PREDICTIONS_PER_BUCKET - 1; slot > bucketStart; slot--) {
+      predictions[slot] = predictions[slot - 1];
+    }
+    predictions[bucketStart] = symbol;
   }
 
   private addSymbol(symbol: NameSymbol): NameSymbol {
