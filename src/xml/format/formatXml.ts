@@ -1,5 +1,5 @@
-import { findWhitespaceStart } from '../characters';
-import { DOCUMENT_NODE, NO_NODE, NodeKind, type NodeTable } from '../nodeTable';
+import { CharCode, findWhitespaceStart } from '../characters';
+import { DOCUMENT_NODE, NO_NODE, NodeKind, type NodeTable, type XmlName } from '../nodeTable';
 import type { TextChange } from '../textChange';
 import { findTextContainers, preservesSpace } from './textContainers';
 
@@ -13,13 +13,24 @@ export type FormatResult =
 
 const PARTS_PER_CHUNK = 1024;
 
+function hasBlankLine(text: string, start: number, end: number): boolean {
+  let lineFeedCount = 0;
+  for (let offset = start; offset < end; offset++) {
+    if (text.charCodeAt(offset) === CharCode.LineFeed) lineFeedCount++;
+  }
+  return lineFeedCount > 1;
+}
+
 /** Rewrites the whitespace before markup, and merges the changes into one replacement. */
 class WhitespaceWriter {
   private readonly lineBreaksByDepth: string[] = [];
+  /** A line break joined to a tag that has only a name, by depth and then by tag index. */
+  private readonly tagLinesByDepth: string[][] = [];
   private from = -1;
   private to = 0;
   private insert = '';
-  private readonly parts: string[] = [];
+  private parts = new Array<string>(PARTS_PER_CHUNK);
+  private partCount = 0;
   private addedLength = 0;
 
   constructor(
@@ -34,28 +45,62 @@ class WhitespaceWriter {
       if (start < end) this.replaceRange(start, end, '');
       return;
     }
-    const lineBreak = (this.lineBreaksByDepth[depth] ??= `\n${' '.repeat(depth * this.layout)}`);
-    const current = this.text.slice(start, end);
-    if (current === lineBreak) return;
-    const hasBlankLine = keepsBlankLine && current.includes('\n', current.indexOf('\n') + 1);
-    const whitespace = hasBlankLine ? `\n${lineBreak}` : lineBreak;
-    if (current !== whitespace) this.replaceRange(start, end, whitespace);
+    const lineBreak = this.getLineBreak(depth, this.layout);
+    const whitespace =
+      keepsBlankLine && hasBlankLine(this.text, start, end) ? `\n${lineBreak}` : lineBreak;
+    if (whitespace.length !== end - start || this.text.slice(start, end) !== whitespace) {
+      this.replaceRange(start, end, whitespace);
+    }
   }
 
-  replaceRange(start: number, end: number, whitespace: string): void {
+  /**
+   * Inserts a line break before the markup at `start`, whose name is `name`. Most tags of a deeply
+   * nested document have only a name, and reusing their lines halves the strings to join.
+   */
+  insertLineBreak(start: number, depth: number, name: XmlName, isEndTag: boolean): void {
+    const { text, layout } = this;
+    if (layout === 'minified') return;
+    const lineBreak = this.getLineBreak(depth, layout);
+    const tagEnd = start + name.qualifiedName.length + (isEndTag ? '</>'.length : '<>'.length);
+    if (text.charCodeAt(tagEnd - 1) !== CharCode.GreaterThan || this.isPastLimit()) {
+      this.replaceRange(start, start, lineBreak);
+      return;
+    }
+    const tagLines = (this.tagLinesByDepth[depth] ??= []);
+    const tagIndex = name.id * 2 + (isEndTag ? 1 : 0);
+    tagLines[tagIndex] ??= [lineBreak, text.slice(start, tagEnd)].join('');
+    this.replaceRange(start, tagEnd, tagLines[tagIndex]);
+  }
+
+  replaceRange(start: number, end: number, replacement: string): void {
     if (this.from < 0) this.from = this.to = start;
-    // Past the limit only the length is needed: deep nesting can ask for gigabytes of spaces.
-    if (this.insert.length <= this.maxLength)
-      this.parts.push(this.text.slice(this.to, start), whitespace);
-    if (this.parts.length === PARTS_PER_CHUNK) this.joinParts();
-    this.addedLength += whitespace.length - (end - start);
+    if (!this.isPastLimit()) {
+      if (start > this.to) this.appendPart(this.text.slice(this.to, start));
+      this.appendPart(replacement);
+    }
+    this.addedLength += replacement.length - (end - start);
     this.to = end;
+  }
+
+  private getLineBreak(depth: number, indentWidth: number): string {
+    return (this.lineBreaksByDepth[depth] ??= `\n${' '.repeat(depth * indentWidth)}`);
+  }
+
+  /** Past the limit only the length is needed: deep nesting can ask for gigabytes of spaces. */
+  private isPastLimit(): boolean {
+    return this.insert.length > this.maxLength;
+  }
+
+  private appendPart(part: string): void {
+    this.parts[this.partCount++] = part;
+    if (this.partCount === PARTS_PER_CHUNK) this.joinParts();
   }
 
   /** Joining as it goes lets the small strings die young, which is cheap for the collector. */
   private joinParts(): void {
     this.insert += this.parts.join('');
-    this.parts.length = 0;
+    this.parts = new Array<string>(PARTS_PER_CHUNK);
+    this.partCount = 0;
   }
 
   getResult(): FormatResult {
@@ -103,12 +148,20 @@ function formatRootContent(table: NodeTable, writer: WhitespaceWriter): void {
       const subtreeEnd = table.getSubtreeEnd(parent);
       const hasWhitespace = node < subtreeEnd && table.getKind(node) === NodeKind.Whitespace;
       const markupStart = hasWhitespace ? table.getEnd(node++) : previousEnd;
-      if (node < subtreeEnd) {
-        writer.writeLineBreak(previousEnd, markupStart, openElements.length, !isFormatted);
-        break;
+      const isEndTag = node === subtreeEnd;
+      if (isEndTag) openElements.pop();
+      const depth = openElements.length;
+      if (hasWhitespace) {
+        writer.writeLineBreak(previousEnd, markupStart, depth, !isEndTag && !isFormatted);
+      } else {
+        writer.insertLineBreak(
+          markupStart,
+          depth,
+          table.getName(isEndTag ? parent : node),
+          isEndTag,
+        );
       }
-      openElements.pop();
-      writer.writeLineBreak(previousEnd, markupStart, openElements.length, false);
+      if (!isEndTag) break;
       previousEnd = table.getEnd(parent);
     }
   } while (openElements.length > 0);
