@@ -37,7 +37,16 @@ export interface MeasuredText {
   readonly fileFormat: FileFormat;
 }
 
-/** The size after an edit. Unless the encoding changes, it measures only the changed ranges. */
+/** The length of the text that `changes` removes plus that of the text that it inserts. */
+function getChangedLength(changes: ChangeDesc): number {
+  let changedLength = 0;
+  changes.iterChangedRanges((fromBefore, toBefore, fromAfter, toAfter) => {
+    changedLength += toBefore - fromBefore + (toAfter - fromAfter);
+  });
+  return changedLength;
+}
+
+/** The size after an edit. For a small edit in one encoding, it measures only the changed ranges. */
 export function measureEditedDocument(
   before: MeasuredText,
   changes: ChangeDesc,
@@ -49,7 +58,11 @@ export function measureEditedDocument(
     format.encoding === previousFormat.encoding &&
     format.hasByteOrderMark === previousFormat.hasByteOrderMark;
   // ISO-2022-JP has shift states, so the sizes of its fragments do not add up.
-  if (!isSameFormat || format.encoding === 'iso-2022-jp') {
+  if (
+    !isSameFormat ||
+    format.encoding === 'iso-2022-jp' ||
+    getChangedLength(changes) > after.length
+  ) {
     return measureDocument(after.toString(), before.fileFormat);
   }
   let sizeBytes = before.sizeBytes;

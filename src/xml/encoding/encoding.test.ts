@@ -128,3 +128,12 @@ it('measures an edit as it would measure the whole edited document', () => {
     { numRuns: 500 },
   );
 });
+
+it('measures an edit that replaces most of the document', () => {
+  const fileFormat = { ...DEFAULT_FILE_FORMAT, lineEnding: '\r\n' };
+  const before = { text: Text.of(['<r><ab/></r>']), sizeBytes: 12, fileFormat };
+  const changes = ChangeSet.of({ from: 1, to: 11, insert: 'é>\n</é' }, before.text.length);
+  expect(measureEditedDocument(before, changes, changes.apply(before.text))).toBe(
+    Buffer.byteLength('<é>\r\n</é>'),
+  );
+});
