@@ -13,6 +13,12 @@ export interface Namespace {
   readonly nameIds: Map<NameSymbol, number>;
 }
 
+function listCodeUnits(text: string): number[] {
+  const codeUnits = new Array<number>(text.length);
+  for (let index = 0; index < text.length; index++) codeUnits[index] = text.charCodeAt(index);
+  return codeUnits;
+}
+
 /** A distinct name as written in the document, with what the parser caches about it. */
 export class NameSymbol {
   readonly prefix: string;
@@ -21,8 +27,8 @@ export class NameSymbol {
   readonly hasColon: boolean;
   readonly isQualifiedName: boolean;
   readonly isNamespaceDeclaration: boolean;
-  /** An array reads faster than a string. */
-  private readonly codeUnits: number[];
+  /** An array reads faster than a string. It is created by the first comparison. */
+  private codeUnits: number[] | undefined = undefined;
 
   binding: PrefixBinding | undefined = undefined;
   /** For `xmlns` and `xmlns:*`: the binding that it sets, and the last namespace that it set. */
@@ -42,9 +48,6 @@ export class NameSymbol {
     readonly hash: number,
   ) {
     this.length = text.length;
-    this.codeUnits = new Array<number>(text.length);
-    for (let index = 0; index < text.length; index++)
-      this.codeUnits[index] = text.charCodeAt(index);
     const colonIndex = text.indexOf(':');
     this.hasColon = colonIndex >= 0;
     this.isQualifiedName = !this.hasColon || isQualifiedName(text);
@@ -56,7 +59,7 @@ export class NameSymbol {
 
   /** Whether `source` has the characters of this name at `start`. */
   isAtOffset(source: string, start: number): boolean {
-    const { codeUnits } = this;
+    const codeUnits = (this.codeUnits ??= listCodeUnits(this.text));
     if (start + codeUnits.length > source.length) return false;
     for (let index = 0; index < codeUnits.length; index++) {
       if (source.charCodeAt(start + index) !== codeUnits[index]) return false;
@@ -99,8 +102,10 @@ export class SymbolTable {
       const isWholeName = end < source.length && !isNameCode(source.charCodeAt(end));
       if (isWholeName && symbol.isAtOffset(source, start)) return symbol;
     }
+    const previousCount = this.symbolCount;
     const symbol = this.internName(source, start);
-    this.addPrediction(bucketStart, symbol);
+    // A new name may never occur again.
+    if (this.symbolCount === previousCount) this.addPrediction(bucketStart, symbol);
     return symbol;
   }
 
