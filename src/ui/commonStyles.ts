@@ -6,7 +6,13 @@ export const commonStyles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   untouchable: { pointerEvents: 'none' },
   row: { flexDirection: 'row', alignItems: 'center' },
-  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    maxWidth: '100%',
+  },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
   /** The scrolling content of a screen. */
   column: {

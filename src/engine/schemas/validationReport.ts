@@ -14,7 +14,7 @@ import {
 
 const MAX_LISTED_ISSUES = 200;
 const MAX_OFFERED_ELEMENTS = 5;
-const MAX_NAMED_SCHEMAS = 3;
+const MAX_SCHEMA_NAMES_LENGTH = 60;
 
 /** Only `valid` means that everything was checked against a schema and passed. */
 export type Verdict =
@@ -94,7 +94,8 @@ function countErrors(diagnostics: readonly Diagnostic[]): number {
 }
 
 function formatSchemaNames(names: string[]): string {
-  if (names.length > MAX_NAMED_SCHEMAS) return `${names[0]} and ${names.length - 1} other schemas`;
+  if (names.length > 2 && names.join('').length > MAX_SCHEMA_NAMES_LENGTH)
+    return `${names[0]} and ${names.length - 1} other schemas`;
   return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
 }
 

@@ -11,6 +11,7 @@ import { getTextSaveFormat } from '../../xml/encoding/documentSize';
 import { LINE_ENDING_NAMES } from '../../xml/encoding/fileFormat';
 import { formatEncoding } from '../../xml/encoding/labels';
 import { CheckChip } from './CheckChip';
+import { DocumentToolbar } from './DocumentToolbar';
 import type { ActionName, DocumentActions } from './useDocumentActions';
 import { useToolbarLayout } from './useToolbarLayout';
 
@@ -40,9 +41,10 @@ export function DocumentHeader({ actions }: HeaderProps): ReactElement {
   const name = useAppSelector(state => state.document.name);
   const description = useAppSelector(state => describeDocument(state.document));
   const isSideBySide = useAppSelector(state => state.view.visibleTab === 'Both');
-  const { overflowActions } = useToolbarLayout();
+  const { overflowActions, isInHeader } = useToolbarLayout();
   return (
     <TitleBar title={name} subtitle={description} onBack={() => run(closeDocument())}>
+      {isInHeader && <DocumentToolbar actions={actions} />}
       {isSideBySide && <CheckChip />}
       <IconAction {...actions.search} />
       <ActionMenu

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/material-top-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode, useEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFrameSize } from '../../ui/FrameSize';
 import { useAppDispatch, useServices } from '../../store/hooks';
 import type { DocumentTab } from '../../store/types';
@@ -16,10 +16,9 @@ import type { TabParams } from '../shell/navigation';
 import { SourcePane } from '../source/SourcePane';
 import { TreePane } from '../tree/TreePane';
 import { CheckChip } from './CheckChip';
+import { useIsShortWindow } from './useIsShortWindow';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 840;
-/** A phone on its side is wide enough, but changing the layout would restart its editor. */
-const MIN_SIDE_BY_SIDE_HEIGHT = 480;
 
 const Tabs = createMaterialTopTabNavigator<TabParams>();
 
@@ -102,8 +101,9 @@ export const DocumentPanes = memo(function DocumentPanes({
 }: {
   readonly showsTabBar: boolean;
 }): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH && height >= MIN_SIDE_BY_SIDE_HEIGHT;
+  const { width } = useFrameSize();
+  // A phone on its side can be wide enough, but changing the layout would restart its editor.
+  const isSideBySide = !useIsShortWindow() && width >= MIN_SIDE_BY_SIDE_WIDTH;
   return isSideBySide ? <SideBySidePanes /> : <TabbedPanes showsTabBar={showsTabBar} />;
 });
 

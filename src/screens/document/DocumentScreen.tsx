@@ -10,6 +10,7 @@ import { DocumentPanes } from './DocumentPanes';
 import { DocumentSheets } from './DocumentSheets';
 import { DocumentToolbar } from './DocumentToolbar';
 import { useDocumentActions, useEditorShortcuts } from './useDocumentActions';
+import { useToolbarLayout } from './useToolbarLayout';
 import { useTypingLayout } from './useTypingLayout';
 
 export function DocumentScreen(): ReactElement {
@@ -20,6 +21,7 @@ export function DocumentScreen(): ReactElement {
   const documentId = useAppSelector(state => state.document.id);
   const needsPrompt = useAppSelector(({ document }) => document.isModified || document.isSaving);
   const layout = useTypingLayout();
+  const { isInHeader } = useToolbarLayout();
   const hasSheet = useAppSelector(state => state.view.sheet !== null);
   const actions = useDocumentActions();
   useEditorShortcuts(actions);
@@ -42,7 +44,7 @@ export function DocumentScreen(): ReactElement {
           {layout === 'full' && <DocumentHeader actions={actions} />}
           {layout === 'compact' && <TypingHeader actions={actions} />}
           <DocumentPanes showsTabBar={layout === 'full'} />
-          {layout === 'full' && <DocumentToolbar actions={actions} />}
+          {layout === 'full' && !isInHeader && <DocumentToolbar actions={actions} />}
           <DocumentSheets />
         </Inert>
       )}

@@ -4,7 +4,7 @@ import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import type { Action } from '../../ui/IconAction';
 import { useAppTheme } from '../../ui/theme';
 import type { DocumentActions } from './useDocumentActions';
-import { useToolbarLayout } from './useToolbarLayout';
+import { MIN_BUTTON_WIDTH, useToolbarLayout } from './useToolbarLayout';
 
 /** Larger labels no longer fit under their icons. */
 const MAX_LABELLED_FONT_SCALE = 1.15;
@@ -38,12 +38,16 @@ function ToolbarButton({ label, icon, disabled, isEmphasized, onPress }: Action)
 
 export function DocumentToolbar({ actions }: { readonly actions: DocumentActions }): ReactElement {
   const { colors } = useAppTheme();
-  const { toolbarActions } = useToolbarLayout();
+  const { toolbarActions, isInHeader } = useToolbarLayout();
   return (
     <View
       role="toolbar"
       aria-label="Document"
-      style={[styles.toolbar, { borderColor: colors.outlineVariant }]}
+      style={[
+        styles.toolbar,
+        !isInHeader && styles.bottomBar,
+        { borderColor: colors.outlineVariant },
+      ]}
     >
       {toolbarActions.map(name => (
         <ToolbarButton key={name} {...actions[name]} />
@@ -56,10 +60,11 @@ const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
     justifyContent: 'center',
-    borderTopWidth: StyleSheet.hairlineWidth,
   },
+  bottomBar: { borderTopWidth: StyleSheet.hairlineWidth },
   button: {
-    flex: 1,
+    flexGrow: 1,
+    width: MIN_BUTTON_WIDTH,
     maxWidth: 80,
     height: 56,
     alignItems: 'center',

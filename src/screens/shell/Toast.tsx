@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { toastDismissed } from '../../store/feedback/feedbackSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { commonStyles } from '../../ui/commonStyles';
 import { MAX_CONTENT_WIDTH } from '../../ui/theme';
 
 const MIN_DURATION_MS = 3000;
@@ -13,16 +14,18 @@ export function Toast(): ReactElement | null {
   const toast = useAppSelector(state => state.feedback.toast);
   if (!toast) return null;
   return (
-    <Snackbar
-      key={toast.id}
-      testID="toast"
-      visible
-      duration={MIN_DURATION_MS + toast.message.length * READING_MS_PER_CHARACTER}
-      onDismiss={() => dispatch(toastDismissed())}
-      wrapperStyle={styles.wrapper}
-    >
-      {toast.message}
-    </Snackbar>
+    <View style={[StyleSheet.absoluteFill, commonStyles.untouchable]}>
+      <Snackbar
+        key={toast.id}
+        testID="toast"
+        visible
+        duration={MIN_DURATION_MS + toast.message.length * READING_MS_PER_CHARACTER}
+        onDismiss={() => dispatch(toastDismissed())}
+        wrapperStyle={styles.wrapper}
+      >
+        {toast.message}
+      </Snackbar>
+    </View>
   );
 }
 

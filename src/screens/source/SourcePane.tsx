@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { useAppSelector, useServices } from '../../store/hooks';
 import { commonStyles } from '../../ui/commonStyles';
+import { useIsShortWindow } from '../document/useIsShortWindow';
 import { useTypingLayout } from '../document/useTypingLayout';
 import { CursorHelpRow } from './CursorHelpRow';
 import { EditorPage } from './EditorPage';
@@ -14,6 +15,8 @@ export function SourcePane(): ReactElement {
   const { editor } = useServices();
   const layout = useTypingLayout();
   const isTyping = useAppSelector(state => state.view.isTyping);
+  const isShortWindow = useIsShortWindow();
+  const hasRoomForHelp = isTyping ? layout !== 'minimal' : !isShortWindow;
   const showsIssue = useAppSelector(
     ({ view, check }) => view.showsIssue && check.focusedIssue !== null,
   );
@@ -30,7 +33,7 @@ export function SourcePane(): ReactElement {
       <MinifiedBanner />
       <EditorPage />
       <SourceStatusBar />
-      {showsIssue ? <IssuePanel /> : layout !== 'minimal' && <CursorHelpRow />}
+      {showsIssue ? <IssuePanel /> : hasRoomForHelp && <CursorHelpRow />}
       {isTyping && !showsIssue && <KeyRow hasHideKey={layout !== 'compact'} />}
     </View>
   );

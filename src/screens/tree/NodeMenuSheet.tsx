@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     gap: 12,
     minHeight: TOUCH_TARGET,
     paddingLeft: SCREEN_MARGIN,
+    paddingRight: 4,
   },
   note: { marginHorizontal: SCREEN_MARGIN, marginBottom: 8 },
 });

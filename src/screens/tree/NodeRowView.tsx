@@ -50,20 +50,22 @@ function RowText({
         {preview}
       </Text>
     );
+  const attribute = tellingAttribute && (
+    <Text style={[styles.attribute, { color: syntax.attributeName }]}>
+      {`${tellingAttribute.name}=`}
+      <Text style={{ color: syntax.attributeValue }}>{`"${tellingAttribute.value}"`}</Text>
+    </Text>
+  );
+  // The attribute gets the second line to itself unless the text needs it.
+  const secondLine = preview || attribute;
   return (
     <View style={commonStyles.fill}>
       <Text numberOfLines={1} style={[styles.name, { color }]}>
-        {name}
-        {tellingAttribute && (
-          <Text style={[styles.attribute, { color: syntax.attributeName }]}>
-            {` ${tellingAttribute.name}=`}
-            <Text style={{ color: syntax.attributeValue }}>{`"${tellingAttribute.value}"`}</Text>
-          </Text>
-        )}
+        {name} {preview !== '' && attribute}
       </Text>
-      {preview !== '' && (
+      {secondLine && (
         <Text numberOfLines={1} style={[styles.preview, { color: colors.onSurface }]}>
-          {preview}
+          {secondLine}
         </Text>
       )}
     </View>
