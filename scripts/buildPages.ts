@@ -16,8 +16,8 @@ async function bundleScript(
     bundle: true,
     minify: true,
     write: false,
-    // The WebViews of the oldest systems that React Native supports: iOS 15.1 and Android 7.
-    target: ['safari15', 'chrome100'],
+    // The oldest WebViews that the app supports.
+    target: ['safari15.4', 'chrome100'],
   });
   return result.outputFiles[0].text;
 }
