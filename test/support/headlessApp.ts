@@ -62,7 +62,7 @@ class QueuedPage {
 }
 
 /** The whole app without its screens: the store, both pages and a device, all in memory. */
-export class HeadlessApp {
+class HeadlessApp {
   readonly store;
   readonly editor: QueuedPage;
   readonly engine: QueuedPage;

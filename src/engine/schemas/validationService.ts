@@ -12,7 +12,7 @@ import { type LoadedSchemas, loadSchemas, type SchemaPlan } from './loadSchemas'
 import { createReport, type ElementValidation, type ValidationReport } from './validationReport';
 
 /** Identifies an issue of the current text. The message only tells apart issues at one offset. */
-export type IssueKey = Pick<Diagnostic, 'code' | 'start' | 'message'>;
+type IssueKey = Pick<Diagnostic, 'code' | 'start' | 'message'>;
 
 /** `target` is the element to validate in place, or null for the root. */
 export interface ValidationService {

@@ -22,7 +22,7 @@ export interface FieldError {
   readonly message: string;
 }
 
-export type NodeEditResult = { readonly changes: TextChange[] } | { readonly error: FieldError };
+type NodeEditResult = { readonly changes: TextChange[] } | { readonly error: FieldError };
 
 export interface RevealedNode {
   readonly expansion: TreeExpansion;

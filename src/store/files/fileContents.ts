@@ -14,7 +14,7 @@ export function checkReportedSize(sizeBytes: number | null): void {
 }
 
 /** @throws an Error with a message for the user if the bytes cannot be opened. */
-export function decodeFile(fileBytes: Uint8Array, forcedEncoding?: string): DocumentContents {
+function decodeFile(fileBytes: Uint8Array, forcedEncoding?: string): DocumentContents {
   if (fileBytes.length > MAX_DOCUMENT_BYTES)
     throw new Error(`This file is too large. ${SIZE_LIMIT_SENTENCE}`);
   const decoded = decodeDocument(fileBytes, forcedEncoding);
