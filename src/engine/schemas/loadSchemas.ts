@@ -102,8 +102,12 @@ class SchemaLoader {
     }
     for (const request of schemaSet?.unresolvedReferences ?? [])
       this.reportMissing(request, request.referrer.location);
+    // With nothing usable in a faulty schema, checking the document would only blame its root.
+    const isUnusable =
+      schemaSet?.schema.elements.size === 0 &&
+      schemaSet.issues.some(({ severity }) => severity === 'error');
     return {
-      schema: schemaSet?.schema,
+      schema: isUnusable ? undefined : schemaSet?.schema,
       names: entries.map(entry => entry.fileName),
       issues: [...this.issues.values(), ...(schemaSet?.issues ?? [])],
     };

@@ -108,7 +108,8 @@ function decideVerdict(
   if (countErrors(diagnostics) > 0 && !validation) {
     return { verdict: 'malformed', summary: 'Not well-formed. No schema was checked.' };
   }
-  if (schemas?.issues.some(({ code }) => code === MISSING_SCHEMA_CODE)) {
+  const schemaErrors = schemas?.issues.filter(({ severity }) => severity === 'error') ?? [];
+  if (schemaErrors.some(({ code }) => code === MISSING_SCHEMA_CODE || !validation)) {
     const extent = validation ? 'only partly' : 'not';
     return {
       verdict: 'schemaFailed',
@@ -129,7 +130,7 @@ function decideVerdict(
     return { verdict: 'malformed', summary: `Not well-formed. ${coverage}` };
   if (errorCount > 0)
     return { verdict: 'invalid', summary: `Does not match ${names}. ${coverage}` };
-  if (countErrors(schemas.issues) > 0) {
+  if (schemaErrors.length > 0) {
     return {
       verdict: 'schemaFailed',
       summary: `The schema has errors. None were found in the document. ${coverage}`,

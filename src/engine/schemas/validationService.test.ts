@@ -77,6 +77,14 @@ describe('the verdict', () => {
     });
   });
 
+  it('blames only the schema when that is not well-formed', async () => {
+    const report = await validateText(ORDER, { 'picked:/o.xsd': ORDER_SCHEMA.slice(0, -3) });
+    expect(report).toMatchObject({
+      verdict: 'schemaFailed',
+      issues: [{ code: 'schema-not-well-formed' }],
+    });
+  });
+
   it('lists 200 issues and counts the rest', async () => {
     const text = ORDER.replace('</order>', `${'<quantity>x</quantity>'.repeat(250)}</order>`);
     const { issues, errorCount } = await validateText(text, { 'picked:/o.xsd': ORDER_SCHEMA });

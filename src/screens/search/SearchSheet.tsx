@@ -7,7 +7,7 @@ import { type ClosableProps, Sheet } from '../../ui/Sheet';
 import { SearchFields } from './SearchFields';
 import { SearchResults } from './SearchResults';
 
-const SEARCH_DELAY_MS = 80;
+const SEARCH_DELAY_MS = 20;
 /** Most of a half-typed expression is an error, so XPath waits for a longer pause. */
 const XPATH_DELAY_MS = 400;
 

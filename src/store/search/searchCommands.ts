@@ -33,7 +33,7 @@ export function showMatch({ anchor, range }: MatchRow): AsyncThunk {
     }
     dispatch(sheetChanged(null));
     await dispatch(revealNode(anchor));
-    dispatch(selectInSource(range));
+    if (getState().view.visibleTab === 'Both') dispatch(selectInSource(range));
   };
 }
 
