@@ -6,16 +6,12 @@ export {
 export { listElementCompletions, type NameCompletion } from './assist/elementCompletions';
 export type { Schema } from './components';
 export { readSchemaHints, type SchemaHint } from './loading/schemaHints';
-export type { SchemaFaultCode } from './loading/schemaIssues';
 export {
   type SchemaReference,
-  type SchemaRequest,
-  type SchemaResolver,
   type SchemaSource,
   type SchemaSummary,
   summarizeSchemas,
 } from './loading/schemaSource';
 export { loadSchemaSet, type SchemaSet } from './loadSchemaSet';
 export { validateDocument, type ValidationResult } from './validateDocument';
-export type { ValidationCode } from './validation/faults';
 export type { UncheckedNamespace } from './validation/validationContext';
