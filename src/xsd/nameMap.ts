@@ -5,6 +5,10 @@ import type { ExpandedName } from './names';
 export class NameMap<Value> {
   private readonly valuesByNamespace = new Map<string, Map<string, Value>>();
 
+  get size(): number {
+    return [...this.valuesByNamespace.values()].reduce((count, values) => count + values.size, 0);
+  }
+
   get({ namespaceUri, localName }: ExpandedName): Value | undefined {
     return this.valuesByNamespace.get(namespaceUri)?.get(localName);
   }
