@@ -1,5 +1,5 @@
 import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { PrivateFiles } from '../platform/files';
 import { DEFAULT_FILE_FORMAT } from '../xml/encoding/fileFormat';
 import { encodingSchema, parseRecord, STORAGE_VERSION, versionSchema } from './records';
@@ -8,27 +8,27 @@ import { encodingSchema, parseRecord, STORAGE_VERSION, versionSchema } from './r
 // is written last, under a temporary name, so the rename commits the revision.
 const DATA_FILE_NAME = /^([\w-]+)\.(\d+)\.data$/;
 
-const metadataSchema = z.object({
+const metadataSchema = v.object({
   /** The data of `edits` is UTF-8 text. That of `backup` is a file's bytes from before a save. */
-  kind: z.enum(['edits', 'backup']),
-  name: z.string(),
+  kind: v.picklist(['edits', 'backup']),
+  name: v.string(),
   /** The file that the draft belongs to. Null for a new document or a sample. */
-  uri: z.nullable(z.string()),
+  uri: v.nullable(v.string()),
   /** The CRC-32 of the file that the edits started from. */
-  fileChecksum: z.nullable(z.number()),
-  sampleId: z.nullable(z.string()),
-  fileFormat: z.object({
+  fileChecksum: v.nullable(v.number()),
+  sampleId: v.nullable(v.string()),
+  fileFormat: v.object({
     encoding: encodingSchema,
-    hasByteOrderMark: z.boolean(),
-    lineEnding: z.enum(['\n', '\r\n', '\r']),
-    declaredLabel: z.nullable(z.string()),
+    hasByteOrderMark: v.boolean(),
+    lineEnding: v.picklist(['\n', '\r\n', '\r']),
+    declaredLabel: v.nullable(v.string()),
   }),
-  sizeBytes: z.nullable(z.number()),
-  savedAt: z.nullable(z.iso.datetime()),
+  sizeBytes: v.nullable(v.number()),
+  savedAt: v.nullable(v.pipe(v.string(), v.isoTimestamp())),
 });
-const recordSchema = z.object({ version: versionSchema, draft: metadataSchema });
+const recordSchema = v.object({ version: versionSchema, draft: metadataSchema });
 
-type DraftMetadata = z.output<typeof metadataSchema>;
+type DraftMetadata = v.InferOutput<typeof metadataSchema>;
 
 export interface Draft extends DraftMetadata {
   readonly id: string;

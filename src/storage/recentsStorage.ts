@@ -1,40 +1,40 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { KeyValueStorage } from '../platform/platform';
 import { encodingSchema, parseRecord, STORAGE_VERSION, versionSchema } from './records';
 
 const STORAGE_KEY = 'recents';
 
-const fileHandleSchema = z.object({
-  uri: z.string(),
-  name: z.string(),
-  location: z.string(),
-  sizeBytes: z.nullable(z.number()),
-  bookmark: z.optional(z.string()),
+const fileHandleSchema = v.object({
+  uri: v.string(),
+  name: v.string(),
+  location: v.string(),
+  sizeBytes: v.nullable(v.number()),
+  bookmark: v.optional(v.string()),
 });
 
-const schemaChoiceSchema = z.object({
-  source: z.enum(['none', 'sample', 'file', 'url', 'hint']),
+const schemaChoiceSchema = v.object({
+  source: v.picklist(['none', 'sample', 'file', 'url', 'hint']),
   /** Picked schema documents and ZIP archives. They also supply what a URL or a hint lacks. */
-  files: z.array(fileHandleSchema),
-  url: z.string(),
+  files: v.array(fileHandleSchema),
+  url: v.string(),
 });
 
-const recentFileSchema = z.object({
+const recentFileSchema = v.object({
   handle: fileHandleSchema,
-  sizeBytes: z.number(),
-  lastOpenedAt: z.iso.datetime(),
+  sizeBytes: v.number(),
+  lastOpenedAt: v.pipe(v.string(), v.isoTimestamp()),
   /** The encoding chosen with "Open as…". */
-  encoding: z.catch(z.optional(encodingSchema), undefined),
-  schemaChoice: z.catch(z.optional(schemaChoiceSchema), undefined),
+  encoding: v.fallback(v.optional(encodingSchema), undefined),
+  schemaChoice: v.fallback(v.optional(schemaChoiceSchema), undefined),
 });
 
-const recordSchema = z.object({
+const recordSchema = v.object({
   version: versionSchema,
-  files: z.array(z.catch(z.nullable(recentFileSchema), null)),
+  files: v.array(v.fallback(v.nullable(recentFileSchema), null)),
 });
 
-export type SchemaChoice = z.output<typeof schemaChoiceSchema>;
-export type RecentFile = z.output<typeof recentFileSchema>;
+export type SchemaChoice = v.InferOutput<typeof schemaChoiceSchema>;
+export type RecentFile = v.InferOutput<typeof recentFileSchema>;
 
 /** Most recent first. A damaged entry is left out. */
 export async function readRecentFiles(storage: KeyValueStorage): Promise<RecentFile[]> {

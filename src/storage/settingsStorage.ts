@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { KeyValueStorage } from '../platform/platform';
 import { parseRecord, STORAGE_VERSION, versionSchema } from './records';
 
@@ -9,17 +9,17 @@ export const MAX_FONT_SIZE = 20;
 export const DEFAULT_SETTINGS = { indent: 2, wrap: false, fontSize: 14 } as const;
 
 // A damaged value falls back to its default and leaves the other settings alone.
-const settingsSchema = z.object({
-  indent: z.catch(z.literal([2, 4]), DEFAULT_SETTINGS.indent),
-  wrap: z.catch(z.boolean(), DEFAULT_SETTINGS.wrap),
-  fontSize: z.catch(
-    z.int().check(z.gte(MIN_FONT_SIZE), z.lte(MAX_FONT_SIZE)),
+const settingsSchema = v.object({
+  indent: v.fallback(v.picklist([2, 4]), DEFAULT_SETTINGS.indent),
+  wrap: v.fallback(v.boolean(), DEFAULT_SETTINGS.wrap),
+  fontSize: v.fallback(
+    v.pipe(v.number(), v.integer(), v.minValue(MIN_FONT_SIZE), v.maxValue(MAX_FONT_SIZE)),
     DEFAULT_SETTINGS.fontSize,
   ),
 });
-const recordSchema = z.object({ version: versionSchema, settings: settingsSchema });
+const recordSchema = v.object({ version: versionSchema, settings: settingsSchema });
 
-export type Settings = z.output<typeof settingsSchema>;
+export type Settings = v.InferOutput<typeof settingsSchema>;
 
 export async function readSettings(storage: KeyValueStorage): Promise<Settings> {
   return (
