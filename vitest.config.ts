@@ -5,6 +5,8 @@ export default defineConfig({
     include: ['{src,scripts,test}/**/*.test.ts'],
     exclude: ['test/phone/**'],
     setupFiles: ['test/support/configurePropertyTests.ts'],
+    pool: 'threads',
+    isolate: false,
     testTimeout: 60_000,
   },
 });

@@ -46,6 +46,7 @@ test('a saved file reopens from its card after a restart', async ({ app, page })
 test('swiping a card removes it from the list only', async ({ diskApp, disk, page }) => {
   await diskApp.tapButton('Open file');
   await diskApp.tapButton('Back');
+  await diskApp.getButton(/^a\.xml/).hover();
   const { x, y } = await diskApp.getButton(/^a\.xml/).boundingBox();
   await page.mouse.move(x + 40, y + 30);
   await page.mouse.down();
