@@ -9,6 +9,20 @@ const COMMAND_NAMES = [
   'chrome',
 ];
 
+// Each new window would build the address bar's pop-ups, which costs as much as starting the app.
+// This list replaces Playwright's own, so it also names the features that use the network.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'DialMediaRouteProvider',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'OptimizationHints',
+  'Translate',
+];
+
 export const PHONE_CONTEXT: BrowserContextOptions = {
   viewport: { width: 360, height: 740 },
   hasTouch: true,
@@ -16,7 +30,7 @@ export const PHONE_CONTEXT: BrowserContextOptions = {
 };
 
 /** Launches the Chromium that CHROMIUM_PATH names, or else the first one on PATH. */
-export function getChromiumOptions(extraArguments: string[] = []): LaunchOptions {
+export function getChromiumOptions(extraDisabledFeatures: string[] = []): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     COMMAND_NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean);
@@ -24,5 +38,6 @@ export function getChromiumOptions(extraArguments: string[] = []): LaunchOptions
     throw new Error(
       'Chromium was not found on PATH. Install it, or set CHROMIUM_PATH to its executable.',
     );
-  return { executablePath, args: ['--disable-quic', ...extraArguments] };
+  const features = [...DISABLED_FEATURES, ...extraDisabledFeatures].join();
+  return { executablePath, args: ['--disable-quic', `--disable-features=${features}`] };
 }
