@@ -16,10 +16,13 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxAimPopup',
   'PreloadTopChromeWebUI',
   'SpareRendererForSitePerProcess',
-  'DialMediaRouteProvider',
+  'AimEnabled',
+  'HttpsFirstBalancedModeAutoEnable',
   'HttpsUpgrades',
   'MediaRouter',
+  'NetworkTimeServiceQuerying',
   'OptimizationHints',
+  'PreconnectToSearch',
   'Translate',
 ];
 

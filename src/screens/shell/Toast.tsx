@@ -20,7 +20,7 @@ export function Toast(): ReactElement | null {
         testID="toast"
         visible
         duration={MIN_DURATION_MS + toast.message.length * READING_MS_PER_CHARACTER}
-        onDismiss={() => dispatch(toastDismissed())}
+        onDismiss={() => dispatch(toastDismissed(toast.id))}
         wrapperStyle={styles.wrapper}
       >
         {toast.message}

@@ -44,8 +44,8 @@ export const feedbackSlice = createSlice({
     toastShown(state, { payload }: PayloadAction<string>) {
       state.toast = { id: (state.toast?.id ?? 0) + 1, message: payload };
     },
-    toastDismissed(state) {
-      state.toast = null;
+    toastDismissed(state, { payload: id }: PayloadAction<number>) {
+      if (state.toast?.id === id) state.toast = null;
     },
     promptShown: (state: FeedbackState, { payload }: PayloadAction<Prompt & { id: string }>) => ({
       ...state,
