@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import type { ReportIssue } from '../../engine/schemas/reportIssues';
 import type { ValidationReport } from '../../engine/schemas/validationReport';
 import { copyText } from '../../store/files/outputCommands';
 import { useAppSelector, useRunCommand } from '../../store/hooks';
@@ -86,7 +87,7 @@ export function ValidateScreen(): ReactElement {
   const isStale = useAppSelector(
     ({ validation, document }) => validation.report?.version !== document.version,
   );
-  const listRef = useRef<FlatList>(null);
+  const listRef = useRef<FlatList<ReportIssue>>(null);
   const verdictOffset = useRef(0);
   const hasReport = report !== null;
 
