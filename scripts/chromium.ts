@@ -9,13 +9,16 @@ const COMMAND_NAMES = [
   'chrome',
 ];
 
-// Each new window would build the address bar's pop-ups, which costs as much as starting the app.
-// This list replaces Playwright's own, so it also names the features that use the network.
 const DISABLED_FEATURES = [
+  // A frame in a process of its own escapes the CPU throttle, and can start before its emulated
+  // user agent is set.
+  'IsolateSandboxedIframes',
+  // Each new window would build the address bar's pop-ups, which costs as much as starting the app.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
   'PreloadTopChromeWebUI',
   'SpareRendererForSitePerProcess',
+  // This list replaces Playwright's own, so it also names the features that use the network.
   'AimEnabled',
   'HttpsFirstBalancedModeAutoEnable',
   'HttpsUpgrades',
@@ -33,7 +36,7 @@ export const PHONE_CONTEXT: BrowserContextOptions = {
 };
 
 /** Launches the Chromium that CHROMIUM_PATH names, or else the first one on PATH. */
-export function getChromiumOptions(extraDisabledFeatures: string[] = []): LaunchOptions {
+export function getChromiumOptions(): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     COMMAND_NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean);
@@ -41,6 +44,8 @@ export function getChromiumOptions(extraDisabledFeatures: string[] = []): Launch
     throw new Error(
       'Chromium was not found on PATH. Install it, or set CHROMIUM_PATH to its executable.',
     );
-  const features = [...DISABLED_FEATURES, ...extraDisabledFeatures].join();
-  return { executablePath, args: ['--disable-quic', `--disable-features=${features}`] };
+  return {
+    executablePath,
+    args: ['--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`],
+  };
 }
