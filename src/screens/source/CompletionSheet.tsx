@@ -5,6 +5,7 @@ import { insertCompletion } from '../../store/document/editCommands';
 import { useRunCommand } from '../../store/hooks';
 import { commonStyles } from '../../ui/commonStyles';
 import { type ClosableProps, Sheet } from '../../ui/Sheet';
+import { TOUCH_TARGET } from '../../ui/theme';
 import { formatCompletion, useCursorHelp } from './useCursorHelp';
 
 /** Every completion at the cursor, with the schema's documentation in full. */
@@ -19,6 +20,7 @@ export function CompletionSheet({ onClose }: ClosableProps): ReactElement {
         renderItem={({ item }) => (
           <List.Item
             role="button"
+            style={{ minHeight: TOUCH_TARGET }}
             title={formatCompletion(item)}
             titleStyle={commonStyles.code}
             description={[item.isRequired && 'Required.', item.documentation]
